@@ -1,0 +1,14 @@
+export * from './compression.ts';
+export * from './days.ts';
+export * from './hours.ts';
+export type { Parsed } from './parsed.ts';
+export * from './reports.ts';
+export * from './resolution.ts';
+export * from './sizes.ts';
+export * from './targets.ts';
+export * from './wire/auth.ts';
+export * from './wire/commits.ts';
+export * from './wire/fields.ts';
+export * from './wire/projects.ts';
+export * from './wire/submissions.ts';
+export * from './wire/uploads.ts';
