@@ -5,6 +5,8 @@ export default defineConfig({
     setupFiles: ['test/support/seedProperties.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // Its imports lack file extensions, which Node alone cannot follow.
+    server: { deps: { inline: ['@material/material-color-utilities'] } },
     projects: [
       { extends: true, test: { name: 'core', include: ['core/src/**/*.test.ts'] } },
       {
