@@ -1,0 +1,29 @@
+import type { Command } from 'commander';
+import { DataSource } from 'typeorm';
+
+import { InputError } from '../errors/input-error.ts';
+import { MailSender } from '../mail/mail-sender.ts';
+import type { Admin } from './admin.ts';
+import { type Finding, tryOut } from './finding.ts';
+
+async function checkConnections(admin: Admin): Promise<Finding[]> {
+  const [database, mail] = await Promise.all([admin.get(DataSource), admin.get(MailSender)]);
+  return Promise.all([
+    tryOut('Database', () => database.query('SELECT 1')),
+    tryOut('Mail', () => mail.check()),
+  ]);
+}
+
+const CHECKS: ((admin: Admin) => Promise<Finding[]>)[] = [checkConnections];
+
+export function addCheckCommand(program: Command, admin: Admin): void {
+  program
+    .command('check')
+    .description('try everything that the server depends on, and list what needs attention')
+    .action(async () => {
+      const findings = (await Promise.all(CHECKS.map((check) => check(admin)))).flat();
+      for (const { ok, subject, detail } of findings)
+        admin.print(`${ok ? 'ok     ' : 'PROBLEM'}  ${subject}: ${detail}`);
+      if (findings.some(({ ok }) => !ok)) throw new InputError('Some checks found a problem.');
+    });
+}

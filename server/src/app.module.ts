@@ -1,0 +1,20 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+
+import { AuthModule } from './auth/auth.module.ts';
+import { DatabaseModule } from './database/database.module.ts';
+import { HealthController } from './health/health.controller.ts';
+import { ProjectModule } from './projects/project.module.ts';
+import { QueueModule } from './queue/queue.module.ts';
+import type { ServerServices } from './services/server-services.ts';
+import { ServicesModule } from './services/services.module.ts';
+import { UserModule } from './users/user.module.ts';
+
+@Module({
+  imports: [DatabaseModule, QueueModule, AuthModule, UserModule, ProjectModule],
+  controllers: [HealthController],
+})
+export class AppModule {
+  static forRoot(services: ServerServices): DynamicModule {
+    return { module: AppModule, imports: [ServicesModule.forRoot(services)] };
+  }
+}

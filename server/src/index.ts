@@ -1,0 +1,15 @@
+export { Admin } from './admin/admin.ts';
+export { runAdmin } from './admin/run-admin.ts';
+export { type Confirmation, Messenger } from './auth/messenger/messenger.ts';
+export { SessionService } from './auth/sessions/session.service.ts';
+export { type Sms, SmsSender } from './auth/sms/sms-sender.ts';
+export { createServer } from './create-server.ts';
+export { type Html, html } from './html/html.ts';
+export { renderPage, sendPage } from './html/page.ts';
+export { createLog } from './logging/create-log.ts';
+export { type Mail, MailSender } from './mail/mail-sender.ts';
+export { Project } from './projects/project.entity.ts';
+export { createServices, type ServerServices } from './services/server-services.ts';
+export { readSettings } from './settings/read-settings.ts';
+export { Settings } from './settings/settings.ts';
+export { User } from './users/user.entity.ts';

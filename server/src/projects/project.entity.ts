@@ -1,0 +1,14 @@
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+
+@Entity('projects')
+export class Project {
+  /** The accounting code, which the API gives as the project's id. */
+  @PrimaryColumn('text')
+  code!: string;
+
+  @Column('text')
+  name!: string;
+
+  @Column('boolean', { default: true })
+  active!: boolean;
+}

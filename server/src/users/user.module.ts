@@ -1,0 +1,7 @@
+import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+
+import { User } from './user.entity.ts';
+
+@Module({ imports: [TypeOrmModule.forFeature([User])] })
+export class UserModule {}

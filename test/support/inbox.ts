@@ -1,0 +1,59 @@
+import { once } from 'node:events';
+
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+import { freePort } from './freePort.ts';
+import { waitFor } from './waitFor.ts';
+
+export interface ReceivedMail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+  messageId: string;
+  replyTo?: { name: string; address: string };
+}
+
+export type Inbox = Awaited<ReturnType<typeof startInbox>>;
+
+/** A real SMTP server on loopback. After `stop`, `start` brings it back on the same port. */
+export async function startInbox() {
+  const port = await freePort();
+  const mails: ReceivedMail[] = [];
+  let server: SMTPServer;
+
+  async function start() {
+    server = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      closeTimeout: 1,
+      onData(stream, { envelope }, done) {
+        simpleParser(stream).then(({ subject, text, html, messageId, replyTo }) => {
+          for (const { address } of envelope.rcptTo) {
+            mails.push({ to: address, subject, text, html, messageId, replyTo: replyTo?.value[0] });
+          }
+          done();
+        }, done);
+      },
+    });
+    // A sender that a test kills resets its connection.
+    server.on('error', () => {});
+    await once(server.listen(port, '127.0.0.1'), 'listening');
+  }
+
+  const mailsTo = (address: string) => mails.filter(({ to }) => to === address);
+  const taken = new Set<ReceivedMail>();
+
+  /** Waits for the oldest mail to `address` that no earlier call has given. */
+  const next = (address: string) =>
+    waitFor(`a mail to ${address}`, () => {
+      const mail = mailsTo(address).find((candidate) => !taken.has(candidate));
+      if (mail) taken.add(mail);
+      return mail;
+    });
+
+  await start();
+  const stop = () => new Promise<void>((resolve) => server.close(resolve));
+  return { url: `smtp://127.0.0.1:${port}`, mails, mailsTo, next, start, stop };
+}
