@@ -1,0 +1,81 @@
+// Writes all clips, or the named ones, beside this file. Needs ffmpeg. From the project's root:
+// SWC_NODE_PROJECT=tsconfig.node.json node --import @swc-node/register/esm-register test/clips/generate.ts [name…]
+import { execFileSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+
+import { CLIP_POSITION, clipBytes, type ClipName, clipPath } from './clips.ts';
+
+const USUAL = {
+  seconds: 3,
+  size: '320x180',
+  fps: 30,
+  filter: 'noise=alls=24:allf=t',
+  video: '-c:v libx264 -b:v 600k -maxrate 600k -bufsize 300k',
+  audio: '-c:a aac -b:a 64k',
+  container: '-movflags +faststart',
+};
+
+const TINY = { seconds: 1, size: '160x90', video: '-c:v libx264 -crf 40', audio: '-c:a aac -b:a 16k' };
+const WEBM_SOUND = '-c:a libopus -b:a 48k';
+
+const RECIPES: Record<ClipName, Partial<typeof USUAL>> = {
+  ordinary: {
+    seconds: 6,
+    size: '640x360',
+    video: '-c:v libx264 -b:v 2M -maxrate 2M -bufsize 1M',
+    audio: '-c:a aac -b:a 120k',
+  },
+  tiny: TINY,
+  hour: { ...TINY, seconds: 3600, fps: 1 / 60, video: '-c:v libx264 -crf 45 -bf 0', audio: '-an' },
+  sixtyFps: { fps: 60 },
+  // A second at 30 fps, then 6 fps, as when a recorded screen goes still.
+  variableRate: {
+    filter: `${USUAL.filter},select='lt(t,1)+eq(mod(n,5),4)'`,
+    video: `${USUAL.video} -bf 0 -fps_mode vfr`,
+  },
+  rotated: { size: '180x320', filter: `${USUAL.filter},transpose=cclock` },
+  oddSize: {
+    filter: `${USUAL.filter},scale=321:181,setsar=1`,
+    video: '-c:v libvpx-vp9 -b:v 600k -minrate 600k -maxrate 600k',
+    audio: WEBM_SOUND,
+    container: '',
+  },
+  silent: { audio: '-an' },
+  mono: { audio: '-c:a aac -b:a 176k -ac 1 -ar 44100' },
+  pcm: { audio: '-c:a pcm_s16le -ar 11025' },
+  heavySound: { audio: '-c:a aac -b:a 320k -aac_coder fast' },
+  noDuration: {
+    video: '-c:v libvpx -b:v 600k -minrate 600k -maxrate 600k',
+    audio: WEBM_SOUND,
+    container: '-live 1',
+  },
+  indexAtEnd: { container: '' },
+  fragmented: { container: '-movflags empty_moov+delay_moov -frag_duration 500000' },
+  hevc: { video: '-c:v libx265 -b:v 600k -tag:v hvc1 -x265-params log-level=error' },
+  gpsXyz: { ...TINY, container: `-metadata location=${CLIP_POSITION}` },
+  gpsLoci: { ...TINY, container: `-metadata location=${CLIP_POSITION}` },
+  gpsKeyed: {
+    ...TINY,
+    container: `-movflags use_metadata_tags -metadata com.apple.quicktime.location.ISO6709=${CLIP_POSITION}`,
+  },
+};
+
+function generate(name: ClipName) {
+  const { seconds, size, fps, filter, video, audio, container } = { ...USUAL, ...RECIPES[name] };
+  const picture = `-f lavfi -i testsrc2=size=${size}:rate=${fps},${filter}`;
+  const sound = '-f lavfi -i aevalsrc=sin(2764*t)/4+random(0)/16|sin(4142*t)/4+random(1)/16:s=48000';
+  const options = `-v error -y ${picture} ${sound} -t ${seconds} ${video} ${audio} ${container} -bitexact`;
+  execFileSync('ffmpeg', [...options.split(/ +/), clipPath(name)], { stdio: 'inherit' });
+  if (name === 'rotated') markAsRotated(name);
+}
+
+/** Sets the first track's matrix to a quarter turn clockwise. No one option does so in all ffmpeg versions. */
+function markAsRotated(name: ClipName) {
+  const bytes = clipBytes(name);
+  const matrix = bytes.indexOf('tkhd') + 44;
+  [0, 1, 0, -1, 0].forEach((value, index) => bytes.writeInt32BE(value * 0x10000, matrix + 4 * index));
+  writeFileSync(clipPath(name), bytes);
+}
+
+const named = process.argv.slice(2);
+for (const name of named.length > 0 ? named : Object.keys(RECIPES)) generate(name as ClipName);
