@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import styled from 'styled-components/native';
+
+import { colour } from '../utils/theme/colour';
+import { type Action, Button } from './Button';
+import { Heading } from './Heading';
+import { Stack } from './layout';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+interface DialogProps {
+  title: string;
+  text: string;
+  confirm: Action;
+  /** True when confirming throws something away. */
+  destructive?: boolean;
+  alternative?: Action;
+  closeLabel?: string;
+  /** Called for every way out, before the chosen action. */
+  onClose: () => void;
+}
+
+export function Dialog({
+  title,
+  text,
+  confirm,
+  destructive,
+  alternative,
+  closeLabel = 'Cancel',
+  onClose,
+}: DialogProps): ReactNode {
+  const choose = (action: Action): void => {
+    onClose();
+    action.onPress();
+  };
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <Panel onAccessibilityEscape={onClose}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={BODY}>
+          <Stack $gap={8}>
+            <Heading $type="title">{title}</Heading>
+            <Text $ink="onSurfaceVariant">{text}</Text>
+          </Stack>
+          <Stack $gap={8}>
+            <Button {...confirm} tone={destructive ? 'danger' : 'primary'} onPress={() => choose(confirm)} />
+            {alternative && <Button {...alternative} tone="tonal" onPress={() => choose(alternative)} />}
+            <TextButton label={closeLabel} onPress={onClose} />
+          </Stack>
+        </ScrollView>
+      </Panel>
+    </Overlay>
+  );
+}
+
+const BODY = { gap: 24, padding: 24, paddingBottom: 12 };
+
+const Panel = styled.View`
+  width: 88%;
+  max-width: 380px;
+  max-height: 88%;
+  margin: auto;
+  border-radius: 28px;
+  overflow: hidden;
+  background-color: ${colour('surface')};
+`;

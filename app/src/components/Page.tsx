@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLUMN, Fill } from './layout';
+import { SafeFrame } from './SafeFrame';
+
+interface PartProps {
+  children: ReactNode;
+}
+
+/** A header, a body that scrolls, and a footer that keeps the main action under the thumb. */
+export function Page({ children }: PartProps): ReactNode {
+  return (
+    <SafeFrame ground="ground">
+      <Fill role="main">{children}</Fill>
+    </SafeFrame>
+  );
+}
+
+export function PageBody({ children }: PartProps): ReactNode {
+  return <ScrollView {...PAGE_SCROLL}>{children}</ScrollView>;
+}
+
+/** For a page whose body is a list. */
+export const PAGE_SCROLL = {
+  keyboardShouldPersistTaps: 'handled',
+  contentContainerStyle: { ...COLUMN, flexGrow: 1, gap: 12, paddingTop: 4, paddingBottom: 12 },
+} as const;
+
+export function PageFooter({ children }: PartProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return <View style={[FOOTER, { paddingBottom: Math.max(bottom + 8, 16) }]}>{children}</View>;
+}
+
+const FOOTER = { ...COLUMN, gap: 8, paddingTop: 12 };
