@@ -1,16 +1,18 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 
 import { AuthModule } from './auth/auth.module.ts';
+import { CommitModule } from './commits/commit.module.ts';
 import { DatabaseModule } from './database/database.module.ts';
 import { HealthController } from './health/health.controller.ts';
 import { ProjectModule } from './projects/project.module.ts';
 import { QueueModule } from './queue/queue.module.ts';
 import type { ServerServices } from './services/server-services.ts';
 import { ServicesModule } from './services/services.module.ts';
+import { UploadModule } from './uploads/upload.module.ts';
 import { UserModule } from './users/user.module.ts';
 
 @Module({
-  imports: [DatabaseModule, QueueModule, AuthModule, UserModule, ProjectModule],
+  imports: [DatabaseModule, QueueModule, AuthModule, UserModule, ProjectModule, CommitModule, UploadModule],
   controllers: [HealthController],
 })
 export class AppModule {

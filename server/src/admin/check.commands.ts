@@ -1,8 +1,10 @@
 import type { Command } from 'commander';
 import { DataSource } from 'typeorm';
 
+import { checkRepos } from '../commits/repo.commands.ts';
 import { InputError } from '../errors/input-error.ts';
 import { MailSender } from '../mail/mail-sender.ts';
+import { checkVideoStore } from '../uploads/stores/check-video-store.ts';
 import type { Admin } from './admin.ts';
 import { type Finding, tryOut } from './finding.ts';
 
@@ -14,7 +16,7 @@ async function checkConnections(admin: Admin): Promise<Finding[]> {
   ]);
 }
 
-const CHECKS: ((admin: Admin) => Promise<Finding[]>)[] = [checkConnections];
+const CHECKS: ((admin: Admin) => Promise<Finding[]>)[] = [checkConnections, checkRepos, checkVideoStore];
 
 export function addCheckCommand(program: Command, admin: Admin): void {
   program

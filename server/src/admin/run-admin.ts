@@ -1,10 +1,11 @@
 import { Command, CommanderError } from 'commander';
 
+import { addRepoCommands } from '../commits/repo.commands.ts';
 import { describeError } from '../errors/describe-error.ts';
 import type { Admin } from './admin.ts';
 import { addCheckCommand } from './check.commands.ts';
 
-const COMMANDS = [addCheckCommand];
+const COMMANDS = [addRepoCommands, addCheckCommand];
 
 /** Runs one command line and gives its exit code. */
 export async function runAdmin(args: readonly string[], admin: Admin): Promise<number> {
