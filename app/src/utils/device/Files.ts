@@ -12,7 +12,8 @@ export interface OpenFile {
 
 /** The app's own folder, which the system does not purge. */
 export interface Files {
-  list: () => Promise<{ name: FileName; modifiedAt: number }[]>;
+  /** The app deletes every listed file that it does not know, so a device keeps its own scratch files elsewhere. */
+  list: () => Promise<FileName[]>;
   /** Null when there is no such file. */
   size: (name: FileName) => Promise<number | null>;
   open: (name: FileName) => Promise<OpenFile>;
