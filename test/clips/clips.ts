@@ -27,10 +27,11 @@ export const CLIP_FILES = {
   indexAtEnd: 'index-at-end.mp4',
   fragmented: 'fragmented.mp4',
   hevc: 'hevc.mp4',
-  /** These three are `tiny` with a position: in `©xyz`, in `loci`, and under Apple's key. */
+  /** These are `tiny` with a position: in `©xyz`, in `loci`, under Apple's key, and in a Matroska tag. */
   gpsXyz: 'gps-xyz.mov',
   gpsLoci: 'gps-loci.mp4',
   gpsKeyed: 'gps-keyed.mov',
+  gpsMatroska: 'gps-tag.mkv',
 };
 
 export type ClipName = keyof typeof CLIP_FILES;

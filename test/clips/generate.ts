@@ -58,6 +58,7 @@ const RECIPES: Record<ClipName, Partial<typeof USUAL>> = {
     ...TINY,
     container: `-movflags use_metadata_tags -metadata com.apple.quicktime.location.ISO6709=${CLIP_POSITION}`,
   },
+  gpsMatroska: { ...TINY, container: `-metadata location=${CLIP_POSITION}` },
 };
 
 function generate(name: ClipName) {

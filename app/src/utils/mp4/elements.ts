@@ -1,0 +1,86 @@
+import type { OpenFile } from '../device/Files';
+import { bigEndian, readStart, type Span } from './spans';
+
+/** Matroska, and so WebM, is a tree of elements as MP4 is one of boxes. */
+export const ELEMENT = {
+  signature: 0x1a45dfa3,
+  segment: 0x18538067,
+  seekHead: 0x114d9b74,
+  seek: 0x4dbb,
+  seekPosition: 0x53ac,
+  cluster: 0x1f43b675,
+  tags: 0x1254c367,
+  tag: 0x7373,
+  simpleTag: 0x67c8,
+  tagName: 0x45a3,
+  void: 0xec,
+};
+
+const MAX_ID_BYTES = 4;
+const MAX_SIZE_BYTES = 8;
+
+export interface Element {
+  id: number;
+  body: Span;
+  /** True when the element claims more bytes than there are. `body` covers those that exist. */
+  cutShort: boolean;
+}
+
+/** The element that holds the whole recording. Null when the file is not Matroska. */
+export async function findSegment(file: OpenFile): Promise<Element | null> {
+  const first = await firstElementIn(file, { start: 0, end: file.size });
+  if (first?.id !== ELEMENT.signature) return null;
+  const second = await firstElementIn(file, { start: first.body.end, end: file.size });
+  return second?.id === ELEMENT.segment ? second : null;
+}
+
+/** The elements in a span, up to the first header that makes no sense. */
+export async function* elementsIn(file: OpenFile, { start, end }: Span): AsyncGenerator<Element> {
+  let element = await firstElementIn(file, { start, end });
+  while (element) {
+    yield element;
+    element = await firstElementIn(file, { start: element.body.end, end });
+  }
+}
+
+/** The elements that a path of ids leads to from `parent`. */
+export async function* descendants(file: OpenFile, parent: Element, path: number[]): AsyncGenerator<Element> {
+  const [id, ...rest] = path;
+  for await (const child of elementsIn(file, parent.body)) {
+    if (child.id !== id) continue;
+    if (rest.length === 0) yield child;
+    else yield* descendants(file, child, rest);
+  }
+}
+
+export async function readNumber(file: OpenFile, { body }: Element): Promise<number> {
+  return bigEndian(await readStart(file, body, MAX_SIZE_BYTES));
+}
+
+export async function firstElementIn(file: OpenFile, { start, end }: Span): Promise<Element | null> {
+  if (start >= end) return null;
+  const header = await readStart(file, { start, end }, MAX_ID_BYTES + MAX_SIZE_BYTES);
+  const id = leadingField(header, MAX_ID_BYTES);
+  const size = id && leadingField(header.subarray(id.length), MAX_SIZE_BYTES);
+  if (!size) return null;
+  const bodyStart = start + id.length + size.length;
+  const claimedEnd = bodyStart + (statedSize(size) ?? end - bodyStart);
+  return {
+    id: bigEndian(id),
+    body: { start: bodyStart, end: Math.min(claimedEnd, end) },
+    cutShort: claimedEnd > end,
+  };
+}
+
+/** The place of a field's first set bit is its length in bytes. */
+function leadingField(bytes: Uint8Array, maxLength: number): Uint8Array | null {
+  const length = Math.clz32(bytes[0] ?? 0) - 23;
+  return length <= Math.min(maxLength, bytes.length) ? bytes.subarray(0, length) : null;
+}
+
+/** Null when all bits are set, which is how a live recorder says that it does not know yet. */
+function statedSize(field: Uint8Array): number | null {
+  const maskAt = (index: number): number => (index === 0 ? 0xff >> field.length : 0xff);
+  const digits = field.map((byte, index) => byte & maskAt(index));
+  return digits.every((digit, index) => digit === maskAt(index)) ? null : bigEndian(digits);
+}
