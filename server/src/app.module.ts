@@ -3,17 +3,30 @@ import { type DynamicModule, Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module.ts';
 import { CommitModule } from './commits/commit.module.ts';
 import { DatabaseModule } from './database/database.module.ts';
+import { DeliveryModule } from './delivery/delivery.module.ts';
 import { HealthController } from './health/health.controller.ts';
+import { BrandController } from './html/brand.controller.ts';
 import { ProjectModule } from './projects/project.module.ts';
 import { QueueModule } from './queue/queue.module.ts';
 import type { ServerServices } from './services/server-services.ts';
 import { ServicesModule } from './services/services.module.ts';
+import { SubmissionModule } from './submissions/submission.module.ts';
 import { UploadModule } from './uploads/upload.module.ts';
 import { UserModule } from './users/user.module.ts';
 
 @Module({
-  imports: [DatabaseModule, QueueModule, AuthModule, UserModule, ProjectModule, CommitModule, UploadModule],
-  controllers: [HealthController],
+  imports: [
+    DatabaseModule,
+    QueueModule,
+    AuthModule,
+    UserModule,
+    ProjectModule,
+    CommitModule,
+    UploadModule,
+    SubmissionModule,
+    DeliveryModule,
+  ],
+  controllers: [BrandController, HealthController],
 })
 export class AppModule {
   static forRoot(services: ServerServices): DynamicModule {

@@ -2,9 +2,11 @@ import type { Command } from 'commander';
 import { DataSource } from 'typeorm';
 
 import { checkRepos } from '../commits/repo.commands.ts';
+import { checkDeliveries } from '../delivery/delivery.check.ts';
 import { InputError } from '../errors/input-error.ts';
 import { MailSender } from '../mail/mail-sender.ts';
 import { checkVideoStore } from '../uploads/stores/check-video-store.ts';
+import { checkManagers } from '../users/user.commands.ts';
 import type { Admin } from './admin.ts';
 import { type Finding, tryOut } from './finding.ts';
 
@@ -16,7 +18,13 @@ async function checkConnections(admin: Admin): Promise<Finding[]> {
   ]);
 }
 
-const CHECKS: ((admin: Admin) => Promise<Finding[]>)[] = [checkConnections, checkRepos, checkVideoStore];
+const CHECKS: ((admin: Admin) => Promise<Finding[]>)[] = [
+  checkConnections,
+  checkManagers,
+  checkRepos,
+  checkVideoStore,
+  checkDeliveries,
+];
 
 export function addCheckCommand(program: Command, admin: Admin): void {
   program

@@ -56,3 +56,8 @@ export class Upload {
   @Column('timestamptz', { nullable: true })
   removedAt!: Date | null;
 }
+
+/** The columns to update for a change of state. */
+export function enter(state: UploadState): { state: UploadState; stateChangedAt: () => string } {
+  return { state, stateChangedAt: () => 'now()' };
+}

@@ -6,7 +6,7 @@ import { type EntityManager, Repository } from 'typeorm';
 import { z } from 'zod';
 
 import { type Span, VideoStore } from './stores/video-store.ts';
-import { Upload, type VideoDetails } from './upload.entity.ts';
+import { enter, Upload, type VideoDetails } from './upload.entity.ts';
 
 export type VideoFile = VideoDetails & Pick<Upload, 'id' | 'sizeBytes' | 'storeKey' | 'removedAt'>;
 
@@ -26,11 +26,7 @@ export class VideoFileService {
    */
   async claim(transaction: EntityManager, ownerId: string, id: string): Promise<VideoFile | null> {
     if (!fileIdSchema.safeParse(id).success) return null;
-    await transaction.update(
-      Upload,
-      { id, ownerId, state: 'finished' },
-      { state: 'sent', stateChangedAt: () => 'now()' },
-    );
+    await transaction.update(Upload, { id, ownerId, state: 'finished' }, enter('sent'));
     return toVideoFile(await transaction.findOneBy(Upload, { id, ownerId, state: 'sent' }));
   }
 
