@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { type ChildProcess, spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 
@@ -25,9 +25,11 @@ export interface GitOptions {
   redact?: (text: string) => string;
 }
 
-function killGroup(leader: number | undefined): void {
+function killGroup({ pid, stderr }: ChildProcess): void {
+  // A helper that has left the group may still hold this pipe open.
+  stderr?.destroy();
   try {
-    if (leader !== undefined) process.kill(-leader, 'SIGKILL');
+    if (pid !== undefined) process.kill(-pid, 'SIGKILL');
   } catch {
     // The group ended by itself just now.
   }
@@ -47,7 +49,7 @@ export async function* streamGit(args: readonly string[], options: GitOptions): 
     detached: true,
     env: { ...process.env, ...NEVER_PROMPT, LC_ALL: 'C', ...options.env },
   });
-  const kill = (): void => killGroup(git.pid);
+  const kill = (): void => killGroup(git);
   signal.addEventListener('abort', kill);
 
   let failure: Error | undefined;
