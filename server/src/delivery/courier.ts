@@ -1,0 +1,59 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+
+import { Log } from '../logging/log.ts';
+import { type Mail, MailSender } from '../mail/mail-sender.ts';
+import { Queue } from '../queue/queue.ts';
+import { BriefingService } from './briefing/briefing.service.ts';
+import type { Delivery } from './delivery.entity.ts';
+import { Forwarder } from './forwarder.ts';
+import { freshLinkMail } from './mail/fresh-link-mail.ts';
+import { submissionMail } from './mail/submission-mail.ts';
+import { DELIVER, Outbox } from './outbox.ts';
+import { WatchLinkService } from './watch/watch-link.service.ts';
+
+/** Mails what the outbox owes, one recipient to a job, so that none holds up another. */
+@Injectable()
+export class Courier implements OnModuleInit {
+  constructor(
+    private readonly queue: Queue,
+    private readonly outbox: Outbox,
+    private readonly forwarder: Forwarder,
+    private readonly briefings: BriefingService,
+    private readonly links: WatchLinkService,
+    private readonly mail: MailSender,
+    private readonly log: Log,
+  ) {}
+
+  onModuleInit(): void {
+    this.queue.handle(DELIVER, ({ deliveryId }) => this.attempt(deliveryId));
+    this.queue.schedule('wake-overdue-deliveries', '* * * * *', () => this.outbox.wakeOverdue());
+  }
+
+  private async attempt(deliveryId: string): Promise<void> {
+    const delivery = await this.outbox.lease(deliveryId);
+    if (!delivery) return;
+    if (!delivery.isToCurrentManager) {
+      return delivery.mailedAt ? this.outbox.withdraw(delivery) : this.forwarder.readdress(delivery);
+    }
+    try {
+      await this.mail.send(await this.compose(delivery));
+    } catch (err) {
+      this.log.warn({ err, deliveryId }, 'Could not mail a manager, and will try again');
+      return this.outbox.retryLater(delivery, err);
+    }
+    await this.outbox.markMailed(delivery);
+  }
+
+  private async compose(delivery: Delivery): Promise<Mail> {
+    const { id, recipient: to, submission } = delivery;
+    // Each attempt gets a link of its own and keeps it, since a mail can arrive although its attempt failed.
+    const url = await this.links.issue(delivery);
+    if (delivery.mailedAt) return { to, ...freshLinkMail(submission, url) };
+    return {
+      to,
+      replyTo: { name: submission.user.name, address: submission.user.email },
+      messageId: `<${id}@${new URL(url).hostname}>`,
+      ...submissionMail(await this.briefings.ofSubmission(submission), url),
+    };
+  }
+}

@@ -1,0 +1,24 @@
+import { Column, Entity, JoinColumn, ManyToOne, PrimaryColumn } from 'typeorm';
+
+import { Delivery } from '../delivery.entity.ts';
+
+/** An expired link stays, so that it can still ask for a fresh one. */
+@Entity('watch_links')
+export class WatchLink {
+  @PrimaryColumn('text')
+  tokenHash!: string;
+
+  @Column('uuid')
+  deliveryId!: string;
+
+  @ManyToOne(() => Delivery)
+  @JoinColumn({ name: 'delivery_id' })
+  delivery!: Delivery;
+
+  @Column('timestamptz')
+  expiresAt!: Date;
+
+  get hasExpired(): boolean {
+    return this.expiresAt <= new Date();
+  }
+}

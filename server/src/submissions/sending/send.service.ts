@@ -1,0 +1,64 @@
+import { Injectable } from '@nestjs/common';
+import type { Day, SendRequest, SendResult } from '@shiftreel/core';
+import { DataSource } from 'typeorm';
+
+import { Queue } from '../../queue/queue.ts';
+import { VideoFileService } from '../../uploads/video-file.service.ts';
+import { User } from '../../users/user.entity.ts';
+import { Submission } from '../submission.entity.ts';
+import { FORWARD_SUBMISSIONS } from './forward-submissions.task.ts';
+import { judgeReport, storeReport } from './report-intake.ts';
+import type { Sending } from './verdict.ts';
+import { judgeVideo, videoStored } from './video-intake.ts';
+
+@Injectable()
+export class SendService {
+  constructor(
+    private readonly database: DataSource,
+    private readonly videoFiles: VideoFileService,
+    private readonly queue: Queue,
+  ) {}
+
+  /** One person's sends take turns, so the later of two racing requests finds its items stored. */
+  send(userId: string, day: Day, timeZone: string, request: SendRequest): Promise<SendResult> {
+    return this.database.transaction(async (transaction) => {
+      const user = await transaction.findOneOrFail(User, {
+        where: { id: userId },
+        lock: { mode: 'for_no_key_update' },
+      });
+      return this.takeItems({ transaction, user, day, timeZone }, request);
+    });
+  }
+
+  private async takeItems(sending: Sending, request: SendRequest): Promise<SendResult> {
+    const { transaction, user } = sending;
+    const video = request.videoFileId
+      ? await judgeVideo(sending, await this.videoFiles.claim(transaction, user.id, request.videoFileId))
+      : undefined;
+    const report = request.report && (await judgeReport(sending, request.report));
+
+    const result: SendResult = { video: video?.answer, report: report?.answer };
+    if (!video?.accepted && !report?.accepted) return result;
+
+    const submission = await this.submit(sending, video?.accepted?.id ?? null);
+    if (video?.accepted) result.video = videoStored(submission);
+    if (report?.accepted) result.report = await storeReport(transaction, submission, report.accepted);
+    return result;
+  }
+
+  private async submit(
+    { transaction, user, day, timeZone }: Sending,
+    videoId: string | null,
+  ): Promise<Submission> {
+    const submission = transaction.create(Submission, {
+      userId: user.id,
+      day,
+      videoId,
+      submittedAt: new Date(),
+      timeZone,
+    });
+    await transaction.insert(Submission, submission);
+    await this.queue.add(FORWARD_SUBMISSIONS, { userId: user.id }, { transaction });
+    return submission;
+  }
+}

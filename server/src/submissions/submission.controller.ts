@@ -1,0 +1,84 @@
+import { Body, Controller, Get, HttpCode, HttpStatus, Param, Post, Query } from '@nestjs/common';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
+import {
+  type Day,
+  dayIn,
+  type DayRange,
+  dayRangeSchema,
+  daySchema,
+  isFutureDay,
+  type ReportInForce,
+  reportInForceSchema,
+  type SendRequest,
+  sendRequestSchema,
+  type SendResult,
+  sendResultSchema,
+  type SubmittedDay,
+  submittedDaySchema,
+  type SubmittedItem,
+  submittedItemSchema,
+} from '@shiftreel/core';
+
+import { CurrentUser } from '../auth/current-user.decorator.ts';
+import { Refusal } from '../errors/refusal.ts';
+import { TimeZone } from '../http/time-zone.decorator.ts';
+import type { User } from '../users/user.entity.ts';
+import { HistoryService } from './history.service.ts';
+import { SendService } from './sending/send.service.ts';
+
+@Controller('days')
+export class SubmissionController {
+  constructor(
+    private readonly history: HistoryService,
+    private readonly sender: SendService,
+  ) {}
+
+  @Get()
+  @ApiOperation({ summary: 'List the days that have submissions' })
+  @ApiOkResponse({ standardSchema: submittedDaySchema.array() })
+  days(
+    @CurrentUser() user: User,
+    @Query({ schema: dayRangeSchema }) range: DayRange,
+  ): Promise<SubmittedDay[]> {
+    return this.history.submittedDays(user.id, range);
+  }
+
+  @Get(':date/submitted')
+  @ApiOperation({ summary: 'List what has been sent for a day' })
+  @ApiOkResponse({ standardSchema: submittedItemSchema.array() })
+  async submitted(
+    @CurrentUser() user: User,
+    @Param('date', { schema: daySchema }) date: Day,
+  ): Promise<SubmittedItem[]> {
+    const [day] = await this.history.submittedDays(user.id, { from: date, to: date });
+    return day?.items ?? [];
+  }
+
+  @Get(':date/report')
+  @ApiOperation({ summary: "Read a day's report in force" })
+  @ApiOkResponse({ standardSchema: reportInForceSchema })
+  async report(
+    @CurrentUser() user: User,
+    @Param('date', { schema: daySchema }) date: Day,
+  ): Promise<ReportInForce> {
+    const report = await this.history.reportInForce(user.id, date);
+    if (!report) throw new Refusal(HttpStatus.NOT_FOUND, 'no_report', 'No report has been sent for this day');
+    return report;
+  }
+
+  @Post(':date/send')
+  @HttpCode(HttpStatus.OK)
+  @ApiOperation({ summary: "Send a day's video, report or both to management" })
+  @ApiOkResponse({ standardSchema: sendResultSchema })
+  send(
+    @CurrentUser() user: User,
+    @TimeZone() timeZone: string,
+    @Param('date', { schema: daySchema }) date: Day,
+    @Body({ schema: sendRequestSchema }) request: SendRequest,
+  ): Promise<SendResult> {
+    if (isFutureDay(date, dayIn(timeZone))) {
+      throw new Refusal(HttpStatus.BAD_REQUEST, 'future_date', 'Nothing can be sent for a future date');
+    }
+    return this.sender.send(user.id, date, timeZone, request);
+  }
+}
