@@ -1,0 +1,42 @@
+import { MB } from '@shiftreel/core';
+import { type File, FileMode } from 'expo-file-system';
+
+import type { RangeRequest } from '../Transport';
+import { ownFile } from './phoneFiles';
+import { scratchFile } from './scratchFile';
+import type { Delay } from './System';
+import { throwAsFault } from './throwAsFault';
+import { unlessAborted } from './unlessAborted';
+
+const PIECE_BYTES = 2 * MB;
+
+/**
+ * The native uploader sends only whole files, so a range gets a file of its own. So does a whole video, which iOS
+ * clones at no cost: a transfer that outlives the app then loses its file at the next launch, instead of
+ * retrying against the one that replaces it.
+ */
+export async function copyRange(request: RangeRequest, delay: Delay): Promise<File> {
+  const { start, end, total } = request.range;
+  const part = scratchFile();
+  try {
+    await (end - start === total ? ownFile(request.file).copy(part) : cut(request, part, delay));
+    return part;
+  } catch (error) {
+    if (part.exists) part.delete();
+    return throwAsFault(error);
+  }
+}
+
+async function cut({ file, range, signal }: RangeRequest, part: File, delay: Delay): Promise<void> {
+  const source = ownFile(file).open(FileMode.ReadOnly);
+  try {
+    source.offset = range.start;
+    for (let offset = range.start; offset < range.end; offset += PIECE_BYTES) {
+      part.write(source.readBytes(Math.min(PIECE_BYTES, range.end - offset)), { append: true });
+      // Reading and writing block, so taps get a turn between pieces.
+      await unlessAborted(delay(0), signal);
+    }
+  } finally {
+    source.close();
+  }
+}
