@@ -1,5 +1,6 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 
+import { AccountingModule } from './accounting/accounting.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
 import { CommitModule } from './commits/commit.module.ts';
 import { DatabaseModule } from './database/database.module.ts';
@@ -25,6 +26,7 @@ import { UserModule } from './users/user.module.ts';
     UploadModule,
     SubmissionModule,
     DeliveryModule,
+    AccountingModule,
   ],
   controllers: [BrandController, HealthController],
 })

@@ -1,11 +1,20 @@
 import { Command, CommanderError } from 'commander';
 
+import { addAccountingCommands } from '../accounting/accounting.commands.ts';
 import { addRepoCommands } from '../commits/repo.commands.ts';
 import { describeError } from '../errors/describe-error.ts';
+import { addProjectCommands } from '../projects/project.commands.ts';
+import { addUserCommands } from '../users/user.commands.ts';
 import type { Admin } from './admin.ts';
 import { addCheckCommand } from './check.commands.ts';
 
-const COMMANDS = [addRepoCommands, addCheckCommand];
+const COMMANDS = [
+  addUserCommands,
+  addProjectCommands,
+  addRepoCommands,
+  addAccountingCommands,
+  addCheckCommand,
+];
 
 /** Runs one command line and gives its exit code. */
 export async function runAdmin(args: readonly string[], admin: Admin): Promise<number> {

@@ -4,7 +4,7 @@ import type { FastifyRequest } from 'fastify';
 
 import { Refusal } from '../errors/refusal.ts';
 import type { User } from '../users/user.entity.ts';
-import { Public } from './public.decorator.ts';
+import { IS_PUBLIC } from './public.decorator.ts';
 import { SessionService } from './sessions/session.service.ts';
 
 export interface SignedInRequest extends FastifyRequest {
@@ -22,7 +22,7 @@ export class AuthGuard implements CanActivate {
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
     const targets = [context.getHandler(), context.getClass()];
-    if (this.reflector.getAllAndOverride<true | undefined>(Public.KEY, targets)) return true;
+    if (this.reflector.getAllAndOverride<true | undefined>(IS_PUBLIC, targets)) return true;
 
     const request = context.switchToHttp().getRequest<SignedInRequest>();
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];

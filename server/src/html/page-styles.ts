@@ -6,6 +6,7 @@ const variables = (palette: typeof LIGHT): string =>
     .join(' ');
 
 export const PAGE_STYLES = `
+  @font-face { font-family: Inter; font-weight: 100 900; font-display: swap; src: url(/brand/inter.woff2); }
   :root { color-scheme: light dark; ${variables(LIGHT)} }
   @media (prefers-color-scheme: dark) { :root { ${variables(DARK)} } }
 
@@ -23,6 +24,7 @@ export const PAGE_STYLES = `
   a { color: var(--primary); }
 
   .brand { display: flex; align-items: center; gap: 0.75rem; margin-bottom: 2rem; font-size: 1.375rem; font-weight: 700; letter-spacing: -0.02em; }
+  .brand span { display: grid; flex: none; width: 3rem; height: 3rem; padding: 0.5rem; border-radius: 0.875rem; background: var(--primary); color: var(--onPrimary); }
   .card { padding: 1.25rem; border-radius: 1.25rem; background: var(--card); }
   .muted { color: var(--muted); }
   .badge { display: inline-block; padding: 0.25rem 0.75rem; border-radius: 1rem; background: var(--tonal); color: var(--onTonal); font-size: 0.8125rem; font-weight: 600; }

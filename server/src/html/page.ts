@@ -1,6 +1,7 @@
 import type { FastifyReply } from 'fastify';
 
 import { Html, html } from './html.ts';
+import { FAVICON_URL, MARK } from './mark.ts';
 import { PAGE_STYLES } from './page-styles.ts';
 
 export interface Page {
@@ -21,15 +22,16 @@ export function renderPage({ title, body, styles = '', wide = false }: Page): st
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="robots" content="noindex" />
         <title>${title} · Shiftreel</title>
+        <link rel="icon" href="${FAVICON_URL}" />
         ${new Html(`<style>${PAGE_STYLES}${styles}</style>`)}
       </head>
       <body class="${wide && 'wide'}">
-        <header class="brand">Shiftreel</header>
+        <header class="brand"><span aria-hidden="true">${MARK}</span>Shiftreel</header>
         <main>${body}</main>
       </body>
     </html>`.markup;
 }
 
 export function sendPage(reply: FastifyReply, page: Page): void {
-  reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(renderPage(page));
+  reply.type('text/html; charset=utf-8').send(renderPage(page));
 }

@@ -1,22 +1,13 @@
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
-import {
-  type CronItem,
-  parseCronItems,
-  run,
-  type Runner,
-  type TaskList,
-  type TaskSpec,
-} from 'graphile-worker';
+import { type CronItem, parseCronItems, type TaskList, type TaskSpec } from 'graphile-worker';
 import { DataSource, type EntityManager } from 'typeorm';
 
 import { Log } from '../logging/log.ts';
 import { Settings } from '../settings/settings.ts';
-import { queueLogger } from './queue-logger.ts';
 import type { JobContext, Task } from './task.ts';
+import { Workers } from './workers.ts';
 
-const CONCURRENT_JOBS = 4;
-
-interface JobOptions extends Pick<TaskSpec, 'jobKey' | 'runAt' | 'maxAttempts'> {
+interface JobOptions extends Pick<TaskSpec, 'jobKey' | 'runAt' | 'maxAttempts' | 'priority'> {
   /** The job then exists only if this transaction commits. */
   transaction?: EntityManager;
 }
@@ -26,7 +17,7 @@ interface JobOptions extends Pick<TaskSpec, 'jobKey' | 'runAt' | 'maxAttempts'> 
 export class Queue implements OnModuleDestroy {
   private readonly handlers: TaskList = {};
   private readonly schedules: CronItem[] = [];
-  private runner?: Runner;
+  private workers?: Workers;
 
   constructor(
     private readonly database: DataSource,
@@ -51,28 +42,24 @@ export class Queue implements OnModuleDestroy {
   }
 
   async add<Payload>(task: Task<Payload>, payload: Payload, options: JobOptions = {}): Promise<void> {
-    const { transaction = this.database.manager, jobKey, runAt, maxAttempts } = options;
+    const { transaction = this.database.manager, jobKey, runAt, maxAttempts, priority } = options;
     await transaction.query(
-      'SELECT FROM graphile_worker.add_job($1, $2, job_key => $3, run_at => $4, max_attempts => $5)',
-      [task.name, JSON.stringify(payload), jobKey, runAt, maxAttempts],
+      'SELECT FROM graphile_worker.add_job($1, $2, job_key => $3, run_at => $4, max_attempts => $5, priority => $6)',
+      [task.name, JSON.stringify(payload), jobKey, runAt, maxAttempts, priority],
     );
   }
 
   /** A server works on jobs; an admin command only adds them. */
-  async startWorking(): Promise<void> {
-    this.runner = await run({
+  startWorking(): void {
+    const work = {
       connectionString: this.settings.databaseUrl,
-      concurrency: CONCURRENT_JOBS,
-      maxPoolSize: CONCURRENT_JOBS,
-      noHandleSignals: true,
-      gracefulShutdownAbortTimeout: 0,
-      logger: queueLogger(this.log),
       taskList: this.handlers,
       parsedCronItems: parseCronItems(this.schedules),
-    });
+    };
+    this.workers = new Workers(work, this.database, this.log);
   }
 
   async onModuleDestroy(): Promise<void> {
-    await this.runner?.stop();
+    await this.workers?.stop();
   }
 }

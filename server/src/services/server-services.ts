@@ -1,7 +1,9 @@
 import type { Logger } from 'pino';
 
 import type { Messenger } from '../auth/messenger/messenger.ts';
+import { OpenIdMessenger } from '../auth/messenger/openid-messenger.ts';
 import type { SmsSender } from '../auth/sms/sms-sender.ts';
+import { TwilioSmsSender } from '../auth/sms/twilio-sms-sender.ts';
 import type { MailSender } from '../mail/mail-sender.ts';
 import { SmtpMailSender } from '../mail/smtp-mail-sender.ts';
 import type { Settings } from '../settings/settings.ts';
@@ -23,8 +25,8 @@ export function createServices(settings: Settings, log: Logger): ServerServices 
     settings,
     log,
     mail: new SmtpMailSender(settings),
-    sms: null,
-    messenger: null,
+    sms: settings.sms && new TwilioSmsSender(settings.sms),
+    messenger: settings.messenger && new OpenIdMessenger(settings.messenger),
     videos: createVideoStore(settings),
   };
 }

@@ -9,7 +9,7 @@ export interface Confirmation {
 
 /** A messenger in which people can confirm who they are. */
 export abstract class Messenger {
-  /** As on the button: "Continue with Telegram". */
+  /** As on the button: "Confirm in Telegram". */
   abstract readonly name: string;
 
   abstract confirmationUrl(confirmation: Confirmation): Promise<string>;

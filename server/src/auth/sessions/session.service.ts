@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import type { Session } from '@shiftreel/core';
-import { Repository } from 'typeorm';
+import { LessThan, Repository } from 'typeorm';
 
 import { randomToken, sha256 } from '../../secrets/secrets.ts';
 import { User } from '../../users/user.entity.ts';
@@ -41,5 +41,9 @@ export class SessionService {
 
   async end(token: string): Promise<void> {
     await this.sessions.delete({ tokenHash: sha256(token) });
+  }
+
+  async forgetExpired(): Promise<void> {
+    await this.sessions.delete({ expiresAt: LessThan(new Date()) });
   }
 }

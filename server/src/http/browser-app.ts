@@ -1,0 +1,27 @@
+import compress from '@fastify/compress';
+import serveStatic from '@fastify/static';
+import { SIGN_IN_PATH } from '@shiftreel/core';
+import type { FastifyInstance } from 'fastify';
+
+const PAGES = ['/', `/${SIGN_IN_PATH}`, '/share', '/day/*'];
+
+/** Expo names scripts, fonts and pictures after a hash of their content. */
+const HASHED_FILE = /[.-][\da-f]{32}(@\dx)?\.\w+$/;
+
+/** A Fastify plugin, so that compression stays away from the API and the videos. */
+export async function browserApp(scope: FastifyInstance, { root }: { root: string }): Promise<void> {
+  await scope.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await scope.register(serveStatic, {
+    root,
+    index: false,
+    wildcard: false,
+    cacheControl: false,
+    setHeaders: (reply, path) => {
+      reply.header(
+        'cache-control',
+        HASHED_FILE.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      );
+    },
+  });
+  for (const page of PAGES) scope.get(page, (_, reply) => reply.sendFile('index.html'));
+}
