@@ -1,14 +1,14 @@
-import { unlessAborted } from './unlessAborted';
+import { Turnstile } from '../../async/Turnstile';
 
-const queues = new Map<string, Promise<unknown>>();
+const turnstiles = new Map<string, Turnstile>();
 
 /** Runs `work` after all earlier work of this name has ended. An abort before that gives up the turn. */
-export function inTurn(name: string, work: () => Promise<void>, signal?: AbortSignal): Promise<void> {
-  const earlier = queues.get(name) ?? Promise.resolve();
-  const turn = (signal ? unlessAborted(earlier, signal) : earlier).then(() => work());
-  queues.set(
-    name,
-    Promise.allSettled([earlier, turn]).then(() => undefined),
-  );
-  return turn;
+export function inTurn(
+  name: string,
+  work: () => Promise<void>,
+  signal = new AbortController().signal,
+): Promise<void> {
+  const turnstile = turnstiles.get(name) ?? new Turnstile();
+  turnstiles.set(name, turnstile);
+  return turnstile.pass(signal, work);
 }
