@@ -4,9 +4,9 @@ import { AppState, Platform } from 'react-native';
 
 import { Inbox } from '../shared/Inbox';
 import type { OfferedVideo, VideoPicker } from '../VideoPicker';
+import { scratchFile } from './folders';
 import { offerVideo } from './offerVideo';
 import { pickVideo } from './pickVideo';
-import { scratchFile } from './scratchFile';
 
 /** Uses expo-share-intent without its hook, which forgets the share when sign-in opens the browser. */
 export class PhoneVideoPicker implements VideoPicker {

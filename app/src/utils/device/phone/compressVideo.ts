@@ -2,7 +2,7 @@ import { type Directory, File } from 'expo-file-system';
 import { Video } from 'react-native-compressor';
 
 import type { CompressOrder } from '../Encoder';
-import { ownFile } from './phoneFiles';
+import { ownFile } from './folders';
 import type { Delay } from './System';
 import { throwAsFault } from './throwAsFault';
 import { unlessAborted } from './unlessAborted';

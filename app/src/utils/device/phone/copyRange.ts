@@ -2,8 +2,7 @@ import { MB } from '@shiftreel/core';
 import { type File, FileMode } from 'expo-file-system';
 
 import type { RangeRequest } from '../Transport';
-import { ownFile } from './phoneFiles';
-import { scratchFile } from './scratchFile';
+import { ownFile, scratchFile } from './folders';
 import type { Delay } from './System';
 import { throwAsFault } from './throwAsFault';
 import { unlessAborted } from './unlessAborted';

@@ -1,6 +1,6 @@
+import { Turnstile } from '../../async/Turnstile';
 import type { Background } from '../Background';
 import type { Watchable } from '../Watchable';
-import { inTurn } from './inTurn';
 import { allowNotifications } from './notifications';
 import { onWake } from './onWake';
 import type { System } from './System';
@@ -11,6 +11,7 @@ export function createPhoneBackground(
   onScreen: Watchable<boolean>,
   onAction: Background['onAction'],
 ): Background {
+  const turnstiles: Partial<Record<string, Turnstile>> = {};
   let asked = false;
   return {
     onAction,
@@ -26,6 +27,6 @@ export function createPhoneBackground(
         void allowNotifications();
       }
     },
-    exclusively: (name, signal, work) => inTurn(name, work, signal),
+    exclusively: (name, signal, work) => (turnstiles[name] ??= new Turnstile()).pass(signal, work),
   };
 }

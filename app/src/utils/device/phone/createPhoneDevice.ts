@@ -12,10 +12,11 @@ import { watchOnScreen } from '../shared/watchOnScreen';
 import { createAndroidSystem } from './android/createAndroidSystem';
 import { createPhoneBackground } from './createPhoneBackground';
 import { firstFrame } from './firstFrame';
+import { ownFile, prepareFolders } from './folders';
 import { createIosSystem } from './ios/createIosSystem';
 import { watchNotificationTaps } from './notifications';
 import { PhoneDateField } from './PhoneDateField';
-import { ownFile, phoneFiles } from './phoneFiles';
+import { phoneFiles } from './phoneFiles';
 import { phoneReminders } from './phoneReminders';
 import { PhoneSignInBrowser } from './PhoneSignInBrowser';
 import { PhoneVideoPicker } from './PhoneVideoPicker';
@@ -27,6 +28,7 @@ import { watchLinks } from './watchLinks';
 const apiUrlSchema = z.url("Build the app with API_URL set to the server's address");
 
 export function createPhoneDevice(): Device {
+  prepareFolders();
   const onScreen = watchOnScreen();
   const actions = new Inbox<NotificationAction>();
   const signIn = new PhoneSignInBrowser();

@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 
 import type { FileName } from '../Files';
-import { ownFile } from './phoneFiles';
+import { ownFile } from './folders';
 
 /** An upright JPEG in the cache, for the caller to move or delete. */
 export async function firstFrame(video: FileName): Promise<File> {

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 
 import type { OfferedVideo } from '../VideoPicker';
-import { ownFile } from './phoneFiles';
+import { ownFile } from './folders';
 import { throwAsFault } from './throwAsFault';
 
 /** A `content:` address is the user's own video. A `file:` address is a copy made for the app, which is moved. */

@@ -1,17 +1,13 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { type File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileName, Files, OpenFile } from '../Files';
-
-const folder = new Directory(Paths.document, 'videos');
-folder.create({ idempotent: true });
-
-export const ownFile = (name: FileName): File => new File(folder, name);
+import { ownFile, videoFolder } from './folders';
 
 /** expo-file-system answers at once, and what it throws must reach the caller as a rejection. */
 const promised = <Result>(call: () => Result): Promise<Result> => Promise.resolve().then(call);
 
 export const phoneFiles: Files = {
-  list: () => promised(() => folder.list().map(({ name }) => name)),
+  list: () => promised(() => videoFolder.list().map(({ name }) => name)),
   size: (name) => promised(() => existing(name)?.size ?? null),
   open: (name) => promised(() => open(ownFile(name))),
   imageUri: (name) => promised(() => existing(name)?.uri ?? null),

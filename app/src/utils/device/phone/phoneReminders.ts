@@ -8,14 +8,14 @@ import {
 import { Platform } from 'react-native';
 
 import type { Reminder, Reminders } from '../Reminders';
-import { inTurn } from './inTurn';
 import { allowNotifications } from './notifications';
+import { oneAtATime } from './oneAtATime';
 
 const CHANNEL = 'reminders';
 
 export const phoneReminders: Reminders = {
   allow: allowNotifications,
-  replaceAll: (reminders) => inTurn(CHANNEL, () => schedule(reminders)),
+  replaceAll: oneAtATime(schedule),
 };
 
 async function schedule(reminders: Reminder[]): Promise<void> {

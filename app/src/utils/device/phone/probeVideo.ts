@@ -4,7 +4,8 @@ import { DeviceError } from '../DeviceError';
 import type { VideoFacts } from '../Encoder';
 import type { FileName } from '../Files';
 import { firstFrame } from './firstFrame';
-import { ownFile, phoneFiles } from './phoneFiles';
+import { ownFile } from './folders';
+import { phoneFiles } from './phoneFiles';
 import type { System } from './System';
 
 interface Container extends Omit<VideoFacts, 'audioBitrate' | 'unsupported'> {

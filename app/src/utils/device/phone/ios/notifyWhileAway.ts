@@ -7,8 +7,8 @@ import {
 
 import type { Activity } from '../../Background';
 import type { Watchable } from '../../Watchable';
-import { inTurn } from '../inTurn';
 import { CANCEL_ACTION } from '../notifications';
+import { oneAtATime } from '../oneAtATime';
 
 const PROGRESS = 'progress';
 
@@ -22,9 +22,10 @@ export function notifyWhileAway(unseen: Watchable<Activity | null>): void {
       options: { isDestructive: true, opensAppToForeground: true },
     },
   ]);
-  void inTurn(PROGRESS, () => notify(null));
+  const notify = oneAtATime(replaceNotification);
+  void notify(null);
   unseen.subscribe((activity, previous) => {
-    if (stepOf(activity) !== stepOf(previous)) void inTurn(PROGRESS, () => notify(activity));
+    if (stepOf(activity) !== stepOf(previous)) void notify(activity);
   });
 }
 
@@ -32,7 +33,7 @@ function stepOf(activity: Activity | null): string | null {
   return activity && [activity.date, activity.stage, activity.needsUser].join();
 }
 
-async function notify(activity: Activity | null): Promise<void> {
+async function replaceNotification(activity: Activity | null): Promise<void> {
   if (!activity) return dismissNotificationAsync(PROGRESS);
   const { date, stage, needsUser, title, text } = activity;
   const message = needsUser
