@@ -2,6 +2,7 @@ export type DeviceFault =
   /** Access to the gallery was refused. */
   | 'permission'
   | 'noSpace'
+  | 'empty'
   /** The file cannot be read as a video, or has no picture. */
   | 'notVideo'
   /** The file ends before its stated length. */

@@ -1,0 +1,41 @@
+export type ApiFault =
+  /** No reply came. */
+  | 'unreachable'
+  /** Something other than the platform replied, as a Wi-Fi sign-in page does. */
+  | 'intercepted'
+  /** The platform is busy or in trouble. */
+  | 'unavailable'
+  | 'unauthorized'
+  | 'gone'
+  | 'refused';
+
+const DEFAULT_MESSAGES: Record<ApiFault, string> = {
+  unreachable: "Can't reach the server. Check your connection",
+  intercepted: 'This network answered in place of the server. It may need you to sign in',
+  unavailable: "The server isn't available right now",
+  unauthorized: 'Your session has ended. Sign in again',
+  gone: 'The server no longer has this',
+  refused: 'The server refused the request',
+};
+
+export class ApiError extends Error {
+  constructor(
+    readonly fault: ApiFault,
+    message = DEFAULT_MESSAGES[fault],
+    /** The platform's own error body, when it sent one. */
+    readonly body?: unknown,
+  ) {
+    super(message);
+  }
+}
+
+export function apiFaultOf(error: unknown): ApiFault | null {
+  return error instanceof ApiError ? error.fault : null;
+}
+
+const PASSING_FAULTS: readonly ApiFault[] = ['unreachable', 'intercepted', 'unavailable'];
+
+/** Whether trying again later can cure it. */
+export function isPassing(error: ApiError): boolean {
+  return PASSING_FAULTS.includes(error.fault);
+}
