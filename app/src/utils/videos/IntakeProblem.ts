@@ -1,0 +1,43 @@
+import { type DeviceFault, deviceFaultOf } from '../device/DeviceError';
+
+export interface IntakeProblem {
+  title: string;
+  message: string;
+  /** True when the cure lies in the system's settings. */
+  needsSettings?: boolean;
+}
+
+const PROBLEMS: Partial<Record<DeviceFault, IntakeProblem>> = {
+  permission: {
+    title: 'No access to your videos',
+    message:
+      "Shiftreel needs access to your video library to pick the day's video. You can allow it in settings.",
+    needsSettings: true,
+  },
+  noSpace: {
+    title: 'Not enough free space',
+    message: 'Shiftreel keeps a copy of the video until it is sent. Free some space and pick it again.',
+  },
+  empty: {
+    title: 'This file is empty',
+    message: 'The recording may not have been saved. Pick another video.',
+  },
+  notVideo: {
+    title: "This file isn't a video",
+    message: 'Pick an MP4, MOV or WebM recording that has a picture.',
+  },
+  truncated: {
+    title: 'This video is cut short',
+    message: 'Its recording or download did not finish. Pick a whole copy of it.',
+  },
+};
+
+const UNREADABLE: IntakeProblem = {
+  title: "Couldn't open this video",
+  message: 'If it is kept in the cloud, download it first. Then pick it again.',
+};
+
+export function intakeProblemFor(error: unknown): IntakeProblem {
+  const fault = deviceFaultOf(error);
+  return (fault && PROBLEMS[fault]) ?? UNREADABLE;
+}
