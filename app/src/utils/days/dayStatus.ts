@@ -15,7 +15,8 @@ export function videoState({ job, intent, submissions }: DayFacts): ItemState {
 
 const REPORT_STATES = { Draft: 'draft', Ready: 'ready', Sent: 'sent', Failed: 'failed' } as const;
 
-export function reportState({ report, intent, submissions }: DayFacts): ItemState {
+export function reportState({ reportEnabled, report, intent, submissions }: DayFacts): ItemState {
+  if (!reportEnabled) return 'none';
   if (intent?.report) return 'working';
   if (report) return REPORT_STATES[report.status.state];
   return lastSubmitted(submissions, 'Report') ? 'sent' : 'none';
@@ -25,7 +26,7 @@ export function dayStatus(day: DayFacts): DayStatus {
   const items = [
     { state: videoState(day), on: day.switches.sendVideo, went: lastSubmitted(day.submissions, 'Video') },
     {
-      state: day.reportEnabled ? reportState(day) : 'none',
+      state: reportState(day),
       on: day.reportEnabled && day.switches.sendReport,
       went: lastSubmitted(day.submissions, 'Report'),
     },
