@@ -16,8 +16,14 @@ async function open(): Promise<INestApplicationContext> {
     logger: false,
     abortOnError: false,
   });
-  return app;
+  // Ctrl-C then also ends the git processes that a command has started.
+  return app.enableShutdownHooks(['SIGINT', 'SIGTERM']);
 }
+
+// A reader that has seen enough, such as `head`, closes the pipe.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
 
 process.exitCode = await runAdmin(process.argv.slice(2), new Admin(open, process.stdout, process.stderr));
 await app?.close();

@@ -21,6 +21,8 @@ export type Inbox = Awaited<ReturnType<typeof startInbox>>;
 export async function startInbox() {
   const port = await freePort();
   const mails: ReceivedMail[] = [];
+  /** Addresses that the server turns down. */
+  const refused = new Set<string>();
   let server: SMTPServer;
 
   async function start() {
@@ -28,6 +30,7 @@ export async function startInbox() {
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
+      onRcptTo: ({ address }, _, done) => done(refused.has(address) ? new Error('No such mailbox') : null),
       onData(stream, { envelope }, done) {
         simpleParser(stream).then(({ subject, text, html, messageId, replyTo }) => {
           for (const { address } of envelope.rcptTo) {
@@ -55,5 +58,5 @@ export async function startInbox() {
 
   await start();
   const stop = () => new Promise<void>((resolve) => server.close(resolve));
-  return { url: `smtp://127.0.0.1:${port}`, mails, mailsTo, next, start, stop };
+  return { url: `smtp://127.0.0.1:${port}`, mails, mailsTo, next, refused, start, stop };
 }

@@ -3,8 +3,10 @@ import { DataSource } from 'typeorm';
 
 import { checkRepos } from '../commits/repo.commands.ts';
 import { checkDeliveries } from '../delivery/delivery.check.ts';
+import { Messenger } from '../auth/messenger/messenger.ts';
 import { InputError } from '../errors/input-error.ts';
 import { MailSender } from '../mail/mail-sender.ts';
+import { Settings } from '../settings/settings.ts';
 import { checkVideoStore } from '../uploads/stores/check-video-store.ts';
 import { checkManagers } from '../users/user.commands.ts';
 import type { Admin } from './admin.ts';
@@ -18,8 +20,19 @@ async function checkConnections(admin: Admin): Promise<Finding[]> {
   ]);
 }
 
+async function checkMessenger(admin: Admin): Promise<Finding[]> {
+  const [messenger, { publicUrl }] = await Promise.all([
+    admin.get<Messenger | null>(Messenger),
+    admin.get(Settings),
+  ]);
+  if (!messenger) return [];
+  const trial = { callbackUrl: publicUrl, state: 'check', verifier: 'check' };
+  return [await tryOut(`Reaching ${messenger.name}`, () => messenger.confirmationUrl(trial))];
+}
+
 const CHECKS: ((admin: Admin) => Promise<Finding[]>)[] = [
   checkConnections,
+  checkMessenger,
   checkManagers,
   checkRepos,
   checkVideoStore,

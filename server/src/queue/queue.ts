@@ -1,4 +1,4 @@
-import { Injectable, type OnModuleDestroy } from '@nestjs/common';
+import { Injectable, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
 import { type CronItem, parseCronItems, type TaskList, type TaskSpec } from 'graphile-worker';
 import { DataSource, type EntityManager } from 'typeorm';
 
@@ -14,7 +14,7 @@ interface JobOptions extends Pick<TaskSpec, 'jobKey' | 'runAt' | 'maxAttempts' |
 
 /** Background jobs, kept in PostgreSQL and shared among all servers. A job that throws is retried with backoff. */
 @Injectable()
-export class Queue implements OnModuleDestroy {
+export class Queue implements OnModuleInit, OnModuleDestroy {
   private readonly handlers: TaskList = {};
   private readonly schedules: CronItem[] = [];
   private workers?: Workers;
@@ -24,6 +24,15 @@ export class Queue implements OnModuleDestroy {
     private readonly settings: Settings,
     private readonly log: Log,
   ) {}
+
+  onModuleInit(): void {
+    this.schedule('forget-failed-jobs', '53 3 * * *', () =>
+      this.database.query(`
+        SELECT FROM graphile_worker.complete_jobs(
+          array(SELECT id FROM graphile_worker.jobs WHERE attempts >= max_attempts)
+        )`),
+    );
+  }
 
   /** Call it from `onModuleInit`. */
   handle<Payload>(task: Task<Payload>, work: (payload: Payload, job: JobContext) => Promise<unknown>): void {

@@ -16,7 +16,7 @@ const baseSchema = z
     SMTP_URL: url(/^smtps?:$/, 'smtps://user:password@mail.example.com'),
     MAIL_FROM: text.regex(/\S@\S/, 'must be a sender like Shiftreel <shiftreel@example.com>'),
     PORT: wholeNumber(0, 65_535).default(3000),
-    HOST: text.default('localhost'),
+    HOST: text.default('127.0.0.1'),
     DATA_DIR: directory.prefault('data'),
     APP_DIR: directory.prefault(join(import.meta.dirname, '../../../app/dist')),
     TRUST_PROXY: proxies.prefault('loopback'),

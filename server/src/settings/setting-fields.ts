@@ -57,6 +57,15 @@ const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'satur
 const readWeekday = (word: string): Weekday =>
   WEEKDAYS.findIndex((name, index) => [name, name.slice(0, 3), String(index + 1)].includes(word)) + 1;
 
-export const weekdays = list
-  .transform((words) => [...new Set(words.map(readWeekday))].sort())
-  .refine((days) => days.length > 0 && !days.includes(0), 'must list days like mon,tue,wed,thu,fri');
+/** One day, or a span that may run over the week's end, as sun-thu does. */
+function readSpan(span: string): Weekday[] {
+  const [first = 0, last = first] = span.split('-').map(readWeekday);
+  if (!first || !last) return [0];
+  return Array.from({ length: ((last - first + 7) % 7) + 1 }, (_, step) => ((first - 1 + step) % 7) + 1);
+}
+
+export const weekdays = text
+  .transform((value) => value.replace(/ ?\p{Pd} ?/gu, '-'))
+  .pipe(list)
+  .transform((spans) => [...new Set(spans.flatMap(readSpan))].sort())
+  .refine((days) => days.length > 0 && !days.includes(0), 'must list days like mon-fri or mon,tue,thu');

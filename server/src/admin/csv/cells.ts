@@ -5,7 +5,7 @@ export function cell<Value>(
   read: (text: string) => Value | null,
   expected: string,
 ): z.ZodType<Value, string> {
-  return z.string().transform((text, context) => {
+  return z.string('is missing: the file has no such column').transform((text, context) => {
     const value = read(text.trim());
     if (value !== null) return value;
     context.addIssue(

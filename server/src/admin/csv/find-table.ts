@@ -29,8 +29,8 @@ export function findTable(text: string, columns: readonly string[], key: string)
     return known.includes(key) && known.length > 1;
   };
 
-  const lines = text.replace(/\r\n?/g, '\n');
   for (const delimiter of DELIMITERS) {
+    const lines = tidy(text, delimiter);
     const start = Papa.parse<string[]>(lines, { delimiter, preview: MAX_TITLE_ROWS + 1 }).data.findIndex(
       isHeader,
     );
@@ -42,6 +42,12 @@ export function findTable(text: string, columns: readonly string[], key: string)
     };
   }
   throw new InputError(`The file has no header row. It should read: ${columns.join(',')}`);
+}
+
+/** Papa Parse needs one kind of line end, and sees a quoted cell only if no space stands before it. */
+function tidy(text: string, delimiter: string): string {
+  const quotedCell = new RegExp(`(^|[${delimiter}]) *((?:"[^"]*")+)`, 'gm');
+  return text.replace(/\r\n?/g, '\n').replace(quotedCell, '$1$2');
 }
 
 function parseRows(text: string, delimiter: string): Table['rows'] {

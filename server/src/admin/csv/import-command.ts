@@ -1,8 +1,7 @@
-import { resolve } from 'node:path';
-
 import type { Command } from 'commander';
 
 import type { Admin } from '../admin.ts';
+import { parsePath } from '../parse-path.ts';
 import { type Csv, type CsvFormat, readCsv } from './read-csv.ts';
 
 export interface Tally {
@@ -20,10 +19,9 @@ export function addImportCommand<Row>(
   return group
     .command('import')
     .description(`add and update from a CSV file, matched by ${format.key}; all rows or none`)
-    .argument('<file>', `with the columns ${Object.keys(format.row.shape).join(',')}`)
+    .argument('<file>', `with the columns ${Object.keys(format.row.shape).join(',')}`, parsePath)
     .action(async (file: string) => {
-      // npm runs scripts in the project's root, and keeps the caller's folder in INIT_CWD.
-      const { rows, ignoredColumns } = await readCsv(resolve(process.env.INIT_CWD ?? '', file), format);
+      const { rows, ignoredColumns } = await readCsv(file, format);
       const { added, updated } = await save(rows);
       if (ignoredColumns.length > 0) admin.print(`Ignored columns: ${ignoredColumns.join(', ')}`);
       admin.print(`${added} added, ${updated} updated, ${rows.length - added - updated} unchanged.`);
