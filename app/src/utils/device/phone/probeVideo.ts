@@ -1,8 +1,11 @@
-import { CustomSource, Input, type InputTrack, MATROSKA, MP4, QTFF, WEBM } from 'mediabunny';
+import { CustomSource } from 'mediabunny';
 
+import { withOpenFile } from '../../videos/withOpenFile';
 import { DeviceError } from '../DeviceError';
 import type { VideoFacts } from '../Encoder';
-import type { FileName } from '../Files';
+import type { FileName, OpenFile } from '../Files';
+import { codecName } from '../shared/codecName';
+import { withRecording } from '../shared/withRecording';
 import { firstFrame } from './firstFrame';
 import { ownFile } from './folders';
 import { phoneFiles } from './phoneFiles';
@@ -14,7 +17,11 @@ interface Container extends Omit<VideoFacts, 'audioBitrate' | 'unsupported'> {
 }
 
 export async function probeVideo(name: FileName, system: System): Promise<VideoFacts> {
-  const { pictureCodec, soundCodec, ...facts } = await readContainer(name);
+  // The parser has no one error for a file that makes no sense to it.
+  const container = await withOpenFile(phoneFiles, name, (file) => readContainer(file).catch(() => null));
+  if (!container || container.durationSec <= 0) throw new DeviceError('notVideo');
+
+  const { pictureCodec, soundCodec, ...facts } = container;
   const audioBitrate = soundCodec ? await system.soundBitrate(ownFile(name).uri) : 0;
 
   let unsupported: VideoFacts['unsupported'] = null;
@@ -24,36 +31,20 @@ export async function probeVideo(name: FileName, system: System): Promise<VideoF
 }
 
 /** The compressor's own probe ignores rotation and sound, and on iOS never answers for a file without a picture. */
-async function readContainer(name: FileName): Promise<Container> {
-  const file = await phoneFiles.open(name);
+function readContainer(file: OpenFile): Promise<Container> {
   const source = new CustomSource({
     getSize: () => file.size,
     read: (start, end) => file.read(start, end - start),
     prefetchProfile: 'fileSystem',
   });
-  const input = new Input({ source, formats: [MP4, QTFF, WEBM, MATROSKA] });
-  try {
-    const picture = await input.getPrimaryVideoTrack();
-    const sound = await input.getPrimaryAudioTrack();
-    if (!picture) throw new Error('The file has no picture');
-    return {
-      bytes: file.size,
-      durationSec: await picture.computeDuration(),
-      width: await picture.getDisplayWidth(),
-      height: await picture.getDisplayHeight(),
-      pictureCodec: await codecOf(picture),
-      soundCodec: sound && (await codecOf(sound)),
-    };
-  } catch (cause) {
-    throw new DeviceError('notVideo', { cause });
-  } finally {
-    input.dispose();
-    await file.close();
-  }
-}
-
-async function codecOf(track: InputTrack): Promise<string> {
-  return (await track.getCodec()) ?? String(await track.getInternalCodecId());
+  return withRecording(source, async ({ picture, sound, durationSec }) => ({
+    bytes: file.size,
+    durationSec,
+    width: await picture.getDisplayWidth(),
+    height: await picture.getDisplayHeight(),
+    pictureCodec: await codecName(picture),
+    soundCodec: sound && (await codecName(sound)),
+  }));
 }
 
 async function canDecode(name: FileName): Promise<boolean> {
