@@ -15,7 +15,10 @@ export async function* overwriteNpmBanner(chunks: AsyncIterable<string>): AsyncG
   const { fd } = process.stdout;
   const bannerBytes = Buffer.byteLength(npmBanner());
   const output = fstatSync(fd);
-  if (!output.isFile() || output.size !== bannerBytes) return yield* chunks;
+  if (!output.isFile() || output.size !== bannerBytes) {
+    yield* chunks;
+    return;
+  }
 
   ftruncateSync(fd);
   let position = 0;

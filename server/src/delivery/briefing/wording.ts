@@ -11,6 +11,8 @@ export interface Notice {
   tone: 'tonal' | 'warning';
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function countOf(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
@@ -32,7 +34,8 @@ export function describeSending({ submission }: Briefing): string {
 export function describeVideo(video: VideoFile): string {
   const seconds = Math.max(1, Math.round(video.durationSec));
   const length = seconds < 90 ? `${seconds} s` : `${Math.round(seconds / 60)} min`;
-  return [length, formatResolution(video), formatSize(video.sizeBytes)].join(' · ');
+  const facts = [length, formatResolution(video), formatSize(video.sizeBytes)];
+  return facts.map((fact) => fact.replaceAll(' ', NO_BREAK_SPACE)).join(' · ');
 }
 
 export function describeWork({ description }: WorkLine): string {

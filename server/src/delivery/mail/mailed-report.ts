@@ -7,7 +7,7 @@ import { hoursByProject, type ProjectHours, type WorkLine } from '../briefing/ho
 import { describeCommits, describeWork } from '../briefing/wording.ts';
 
 const HEADING = `padding: 12px 0 4px; border-top: 1px solid ${LIGHT.divider}; font-weight: 600; text-align: left; vertical-align: top`;
-const LINE = 'padding: 0 0 10px; font-size: 15px; vertical-align: top';
+const LINE = 'padding: 0 0 12px; font-size: 15px; vertical-align: top';
 const HOURS = 'padding-left: 16px; text-align: right; white-space: nowrap';
 const MUTED = `color: ${LIGHT.muted}`;
 
@@ -44,9 +44,9 @@ function headingRow(name: string, hours: number): Html {
 function lineRow(line: WorkLine): Html {
   const commits = describeCommits(line);
   return html`<tr>
-    <td style="${LINE}">
-      <span style="white-space: pre-line">${describeWork(line)}</span>
-      ${commits && html`<span class="muted" style="${MUTED}; white-space: nowrap">· ${commits}</span>`}
+    <td style="${LINE}; word-break: break-word">
+      <div style="white-space: pre-line">${describeWork(line)}</div>
+      ${commits && html`<div class="muted" style="${MUTED}; font-size: 13px">${commits}</div>`}
     </td>
     <td class="muted" style="${LINE}; ${HOURS}; ${MUTED}">${formatHours(line.hours)}</td>
   </tr>`;

@@ -25,10 +25,10 @@ function projectBlock({ name, hours, lines }: ProjectHours): Html {
 function lineItem(line: WorkLine): Html {
   const commits = describeCommits(line);
   return html`<li class="row">
-    <p>
-      <span class="work">${describeWork(line)}</span>
-      ${commits && html`<span class="commits muted">· ${commits}</span>`}
-    </p>
+    <div>
+      <p class="work">${describeWork(line)}</p>
+      ${commits && html`<p class="muted small">${commits}</p>`}
+    </div>
     <span class="hours muted">${formatHours(line.hours)}</span>
   </li>`;
 }

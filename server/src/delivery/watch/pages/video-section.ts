@@ -1,20 +1,16 @@
-import { dayIn, formatDay } from '@shiftreel/core';
-
 import { type Html, html } from '../../../html/html.ts';
 import type { VideoFile } from '../../../uploads/video-file.service.ts';
 import { describeVideo } from '../../briefing/wording.ts';
 
+const REMOVED = html`<div class="no-picture">
+  <h2>This video has been removed</h2>
+  <p class="muted">Your company keeps videos for a limited time.</p>
+</div>`;
+
 export function videoSection(video: VideoFile, token: string): Html {
   return html`<section class="card video" aria-label="Video">
-    ${video.removedAt ? removed(video.removedAt) : player(video, `/watch/${token}`)}
+    ${video.removedAt ? REMOVED : player(video, `/watch/${token}`)}
   </section>`;
-}
-
-function removed(removedAt: Date): Html {
-  return html`<div class="no-picture">
-    <h2>This video has been removed</h2>
-    <p class="muted">Its retention period ended on ${formatDay(dayIn('UTC', removedAt), 'full')}.</p>
-  </div>`;
 }
 
 function player(video: VideoFile, path: string): Html {
