@@ -24,12 +24,10 @@ export class BodyReader {
     private readonly offset: number,
   ) {
     this.position = span.start;
-    body.on('data', this.gather);
+    body.pause().on('data', this.gather);
     // A broken connection is no fault here: the body just ends early.
-    finished(body, () => {
-      this.ended = true;
-      this.wake?.();
-    });
+    finished(body, this.end);
+    this.flow();
   }
 
   get done(): boolean {
@@ -43,13 +41,18 @@ export class BodyReader {
     const { batch } = this;
     this.batch = [];
     this.batchBytes = 0;
-    this.body.resume();
+    this.flow();
     return batch;
   }
 
   /** Lets the rest flow away unread, since most clients look at a reply only once they have sent everything. */
   close(): void {
     this.body.off('data', this.gather).resume();
+  }
+
+  /** A broken stream would drop what it has buffered if it flowed. `end` asks it for that instead. */
+  private flow(): void {
+    if (!this.body.destroyed) this.body.resume();
   }
 
   private readonly gather = (chunk: Buffer): void => {
@@ -64,6 +67,13 @@ export class BodyReader {
       this.body.pause();
       this.wake?.();
     }
+  };
+
+  private readonly end = (): void => {
+    const rest = this.body.off('data', this.gather).pause().read() as Buffer | null;
+    if (rest) this.gather(rest);
+    this.ended = true;
+    this.wake?.();
   };
 
   private waitForBatch(waitMs: number): Promise<void> {

@@ -1,12 +1,13 @@
 import { CHUNK_BYTES, PLATFORM_LIMIT_BYTES } from '@shiftreel/core';
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 
 import { clipBytes, paddedClip } from '../../../test/clips/clips.ts';
 import { uploadClient } from './upload-client.ts';
 import { startUploadServer } from './upload-server.ts';
 
 const server = await startUploadServer();
+afterAll(server.stop);
 const video = clipBytes('tiny');
 
 describe('opening a session', () => {

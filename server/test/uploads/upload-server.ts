@@ -1,16 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { afterAll } from 'vitest';
-
 import { startServer } from '../../../test/support/startServer.ts';
 import { waitFor } from '../../../test/support/waitFor.ts';
 import { openUpload, type UploadClient } from './upload-client.ts';
 
-/** A server for one test file, with ways to look at an upload that, unlike HEAD, do not take it over. */
+/** A server with ways to look at an upload that, unlike HEAD, do not take it over. */
 export async function startUploadServer(options?: Parameters<typeof startServer>[0]) {
   const server = await startServer(options);
-  afterAll(server.stop);
 
   const rowOf = async ({ id }: UploadClient) =>
     (await server.query('SELECT * FROM uploads WHERE id = $1', [id]))[0];

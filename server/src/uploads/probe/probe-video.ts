@@ -1,6 +1,16 @@
 import { buffer } from 'node:stream/consumers';
 
-import { CustomSource, Input, MATROSKA, MatroskaInputFormat, MP4, QTFF, WEBM } from 'mediabunny';
+import {
+  CustomSource,
+  Input,
+  Logging,
+  LogLevel,
+  MATROSKA,
+  MatroskaInputFormat,
+  MP4,
+  QTFF,
+  WEBM,
+} from 'mediabunny';
 
 import type { VideoStore } from '../stores/video-store.ts';
 import type { VideoDetails } from '../upload.entity.ts';
@@ -8,6 +18,9 @@ import { boxStride, ebmlStride, isCutOff, type ReadSpan } from './cut-off.ts';
 
 // Self-contained files only: a playlist would have the server open whatever addresses it names.
 const FORMATS = [MP4, QTFF, WEBM, MATROSKA];
+
+// Its remarks on odd files would break up the JSON log.
+Logging.level = LogLevel.Silent;
 
 /** Null when the bytes are not a whole video. A store that fails throws instead, as that is no fault of the file. */
 export async function probeVideo(
