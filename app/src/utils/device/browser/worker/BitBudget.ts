@@ -1,0 +1,47 @@
+import type { Section } from './planSections';
+
+/** A section is not starved below this share of its due. A miss that large needs a smaller picture. */
+const LEAST_SHARE = 0.5;
+
+const lengthOf = ({ startSec, endSec }: Section): number => endSec - startSec;
+
+/**
+ * Shares a video's bits among its sections, as the first pass of a two-pass encoder would, but for free: the
+ * source's own sizes tell which sections are busy. What one overspends or leaves goes to those still to come.
+ */
+export class BitBudget {
+  private readonly totalSec: number;
+  private readonly totalSourceBytes: number;
+  private bitsLeft: number;
+  private dueLeft: number;
+  private readonly granted = new Map<Section, number>();
+
+  constructor(
+    sections: readonly Section[],
+    private readonly bitrate: number,
+  ) {
+    this.totalSec = sections.reduce((sum, section) => sum + lengthOf(section), 0);
+    this.totalSourceBytes = sections.reduce((sum, section) => sum + section.sourceBytes, 0);
+    this.bitsLeft = this.dueLeft = bitrate * this.totalSec;
+  }
+
+  /** Gives the bitrate for a section that is about to be encoded. */
+  grant(section: Section): number {
+    const due = this.dueOf(section);
+    const bits = due * Math.max(LEAST_SHARE, this.bitsLeft / this.dueLeft);
+    this.dueLeft -= due;
+    this.bitsLeft -= bits;
+    this.granted.set(section, bits);
+    return Math.floor(bits / lengthOf(section));
+  }
+
+  settle(section: Section, spentBytes: number): void {
+    this.bitsLeft += (this.granted.get(section) ?? 0) - 8 * spentBytes;
+  }
+
+  /** Half by length and half by size, because a still picture shrinks less than a busy one. */
+  private dueOf(section: Section): number {
+    const secondsBySize = (this.totalSec * section.sourceBytes) / this.totalSourceBytes;
+    return (this.bitrate * (lengthOf(section) + secondsBySize)) / 2;
+  }
+}

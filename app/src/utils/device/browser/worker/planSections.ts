@@ -1,0 +1,65 @@
+const MIN_SECTION_SEC = 8;
+/** A little under a thirtieth of a second, so that 30 fps with some jitter loses no frame. */
+const MIN_FRAME_GAP_SEC = 0.8 / 30;
+
+interface Timed {
+  timestamp: number;
+  duration: number;
+}
+
+export interface SourceFrame extends Timed {
+  isKey: boolean;
+  bytes: number;
+}
+
+/** A stretch of the picture that can be decoded and encoded without the rest. */
+export interface Section {
+  startSec: number;
+  endSec: number;
+  /** How many frames are kept. */
+  frames: number;
+  sourceBytes: number;
+}
+
+/**
+ * Tells, frame after frame, which to keep for at most about 30 a second. One that stays on screen is always
+ * kept: it may be where a scroll came to rest.
+ */
+export function createFrameFilter(): (frame: Timed) => boolean {
+  let lastKept = -Infinity;
+  return ({ timestamp, duration }) => {
+    if (Math.max(timestamp - lastKept, duration) < MIN_FRAME_GAP_SEC) return false;
+    lastKept = timestamp;
+    return true;
+  };
+}
+
+/** Cuts what is shown from `startSec` on into sections that begin at the source's key frames. */
+export function planSections(frames: SourceFrame[], startSec: number): Section[] {
+  const shown = frames
+    .filter(({ timestamp, duration }) => timestamp >= startSec || timestamp + duration > startSec)
+    .sort((a, b) => a.timestamp - b.timestamp);
+  const lastCutSec = (shown.at(-1)?.timestamp ?? 0) - MIN_SECTION_SEC / 2;
+  const isKept = createFrameFilter();
+
+  let section: Section = { startSec, endSec: startSec, frames: 0, sourceBytes: 0 };
+  const sections = [section];
+  for (const frame of shown) {
+    const { timestamp } = frame;
+    if (
+      frame.isKey &&
+      section.frames > 0 &&
+      timestamp >= section.startSec + MIN_SECTION_SEC &&
+      timestamp <= lastCutSec
+    ) {
+      section.endSec = timestamp;
+      section = { startSec: timestamp, endSec: timestamp, frames: 0, sourceBytes: 0 };
+      sections.push(section);
+    }
+    // In WebM the last frame can have no duration.
+    section.endSec = timestamp + (frame.duration || MIN_FRAME_GAP_SEC);
+    section.sourceBytes += frame.bytes;
+    if (isKept(frame)) section.frames += 1;
+  }
+  return sections;
+}

@@ -1,0 +1,40 @@
+import { type ConversionAudioOptions, Quality } from 'mediabunny';
+
+import type { Recording } from '../../shared/withRecording';
+
+const BITRATE_PER_CHANNEL = 64_000;
+/** Sound recorded at a nominal 128 kbps measures a little more. */
+const MAX_COPIED_BITRATE = 136_000;
+/** At 44.1 kHz the AAC encoder can hang without an error. */
+const SAMPLE_RATE = 48_000;
+/** About 20 seconds. */
+const SAMPLED_PACKETS = 1000;
+
+export interface SoundPlan {
+  bitrate: number;
+  isCopied: boolean;
+  options: ConversionAudioOptions;
+}
+
+/** AAC that is light enough is copied as it is. Anything else is encoded anew. */
+export async function planSound({ sound }: Recording, measuredPackets = Infinity): Promise<SoundPlan> {
+  if (!sound) return { bitrate: 0, isCopied: false, options: { discard: true } };
+
+  if ((await sound.getCodec()) === 'aac') {
+    const { averageBitrate } = await sound.computePacketStats(measuredPackets);
+    if (averageBitrate <= MAX_COPIED_BITRATE) return { bitrate: averageBitrate, isCopied: true, options: {} };
+  }
+
+  const numberOfChannels = Math.min(2, await sound.getNumberOfChannels());
+  const bitrate = numberOfChannels * BITRATE_PER_CHANNEL;
+  return {
+    bitrate,
+    isCopied: false,
+    options: { codec: 'aac', quality: new Quality({ bitrate }), numberOfChannels, sampleRate: SAMPLE_RATE },
+  };
+}
+
+/** The plan as judged from the start of the sound, which is as quick for an hour as for a minute. */
+export function estimateSound(recording: Recording): Promise<SoundPlan> {
+  return planSound(recording, SAMPLED_PACKETS);
+}
