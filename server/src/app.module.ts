@@ -6,7 +6,6 @@ import { CommitModule } from './commits/commit.module.ts';
 import { DatabaseModule } from './database/database.module.ts';
 import { DeliveryModule } from './delivery/delivery.module.ts';
 import { HealthController } from './health/health.controller.ts';
-import { BrandController } from './html/brand.controller.ts';
 import { ProjectModule } from './projects/project.module.ts';
 import { QueueModule } from './queue/queue.module.ts';
 import type { ServerServices } from './services/server-services.ts';
@@ -28,7 +27,7 @@ import { UserModule } from './users/user.module.ts';
     DeliveryModule,
     AccountingModule,
   ],
-  controllers: [BrandController, HealthController],
+  controllers: [HealthController],
 })
 export class AppModule {
   static forRoot(services: ServerServices): DynamicModule {

@@ -3,6 +3,7 @@ import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 
 import { AppModule } from './app.module.ts';
 import { ErrorFilter } from './errors/error.filter.ts';
+import { FONT_FILES } from './html/page-font.ts';
 import { browserApp } from './http/browser-app.ts';
 import { createAdapter } from './http/create-adapter.ts';
 import { publishOpenApi } from './http/openapi.ts';
@@ -26,6 +27,7 @@ export async function createServer(services: ServerServices): Promise<NestFastif
   app.useSecurityHeaders(securityHeaders(publicUrl));
   app.useGlobalFilters(new ErrorFilter()).useGlobalPipes(new ValidationPipe());
   publishOpenApi(app, publicUrl);
+  app.useStaticAssets(FONT_FILES);
   await app.register(browserApp, { root: appDir });
   await app.init();
   app.get(Queue).startWorking();

@@ -8,7 +8,7 @@ export function pagePath(
   query: Record<string, string | undefined>,
 ): string {
   const given = Object.entries(query).filter((entry): entry is [string, string] => entry[1] !== undefined);
-  return `${SIGN_IN_ROUTE}${step}?${new URLSearchParams(given)}`;
+  return `${SIGN_IN_ROUTE}${step}?${new URLSearchParams(given).toString()}`;
 }
 
 export const CANCELLED = { error: 'cancelled' };
@@ -20,5 +20,5 @@ export function appUrl(
   outcome: { code: string } | typeof CANCELLED,
 ): string {
   const base = client === 'phone' ? `${APP_SCHEME}://` : `${publicUrl}/`;
-  return `${base}${SIGN_IN_PATH}?${new URLSearchParams(outcome)}`;
+  return `${base}${SIGN_IN_PATH}?${new URLSearchParams(outcome).toString()}`;
 }

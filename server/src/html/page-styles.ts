@@ -6,7 +6,6 @@ const variables = (palette: typeof LIGHT): string =>
     .join(' ');
 
 export const PAGE_STYLES = `
-  @font-face { font-family: Inter; font-weight: 100 900; font-display: swap; src: url(/brand/inter.woff2); }
   :root { color-scheme: light dark; ${variables(LIGHT)} }
   @media (prefers-color-scheme: dark) { :root { ${variables(DARK)} } }
 
@@ -15,7 +14,7 @@ export const PAGE_STYLES = `
   body {
     max-width: 28rem; margin: 0 auto; padding: clamp(1.5rem, 6vh, 5rem) 1rem 2rem;
     background: var(--background); color: var(--text); overflow-wrap: anywhere;
-    font: 1rem/1.5 Inter, system-ui, sans-serif;
+    font: 1rem/1.5 'Inter Variable', system-ui, sans-serif;
   }
   body.wide { max-width: 72rem; padding-top: 1.5rem; }
   main, .stack { display: grid; grid-template-columns: minmax(0, 1fr); gap: 1rem; }

@@ -2,6 +2,7 @@ import type { FastifyReply } from 'fastify';
 
 import { Html, html } from './html.ts';
 import { FAVICON_URL, MARK } from './mark.ts';
+import { FONT_STYLESHEET } from './page-font.ts';
 import { PAGE_STYLES } from './page-styles.ts';
 
 export interface Page {
@@ -23,6 +24,7 @@ export function renderPage({ title, body, styles = '', wide = false }: Page): st
         <meta name="robots" content="noindex" />
         <title>${title} · Shiftreel</title>
         <link rel="icon" href="${FAVICON_URL}" />
+        <link rel="stylesheet" href="${FONT_STYLESHEET}" />
         ${new Html(`<style>${PAGE_STYLES}${styles}</style>`)}
       </head>
       <body class="${wide && 'wide'}">

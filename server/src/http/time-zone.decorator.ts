@@ -1,4 +1,4 @@
-import { createParamDecorator, type ExecutionContext, HttpStatus } from '@nestjs/common';
+import { createParamDecorator, HttpStatus } from '@nestjs/common';
 import { HEADERS } from '@shiftreel/core';
 import type { FastifyRequest } from 'fastify';
 
@@ -19,7 +19,7 @@ function canonicalZone(name: string): string | null {
 }
 
 /** The caller's IANA time zone, or UTC when the request names none. */
-export const TimeZone = createParamDecorator((_: unknown, context: ExecutionContext): string => {
+export const TimeZone = createParamDecorator((_: unknown, context): string => {
   const { headers } = context.switchToHttp().getRequest<FastifyRequest>();
   const zone = canonicalZone(String(headers[HEADERS.timeZone] ?? 'UTC'));
   if (zone) return zone;

@@ -15,7 +15,7 @@ const PUBLIC_ROUTES = [
   'GET /sign-in',
   'GET /share',
   'GET /day/*',
-  'GET /brand/inter.woff2',
+  'GET /brand/*',
   'GET /health',
   'GET /openapi.json',
   'GET /auth/messenger',

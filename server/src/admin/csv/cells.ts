@@ -11,6 +11,7 @@ export function cell<Value>(
     context.addIssue(
       `must be ${expected}, but is ${text.trim() ? JSON.stringify(text.slice(0, 80)) : 'empty'}`,
     );
+    // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- how a zod transform fails
     return z.NEVER;
   });
 }

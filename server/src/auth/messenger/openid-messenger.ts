@@ -45,7 +45,7 @@ export class OpenIdMessenger implements Messenger {
     if (query.get('error') === 'access_denied') return null;
     const tokens = await openid.authorizationCodeGrant(
       await this.discover(),
-      new URL(`${confirmation.callbackUrl}?${query}`),
+      new URL(`${confirmation.callbackUrl}?${query.toString()}`),
       {
         expectedState: confirmation.state,
         expectedNonce: this.nonceOf(confirmation),

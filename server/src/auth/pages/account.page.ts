@@ -22,10 +22,9 @@ interface Offers {
 
 export function accountPage(step: AccountStep, { canText, messengerName, cancelUrl }: Offers): Page {
   const { client, challenge, account, error, notice } = step;
-  const channels = canText ? 'text message or e-mail' : 'e-mail';
+  const channels = canText ? 'SMS or e-mail' : 'e-mail';
   const introduction = messengerName
-    ? html`<p class="muted">No password needed.</p>
-        <a class="button" href="${pagePath('/confirm', { client, challenge })}"
+    ? html`<a class="button" href="${pagePath('/confirm', { client, challenge })}"
           >Confirm in ${messengerName}</a
         >
         <p class="or muted">or get a code by ${channels}</p>`
@@ -39,7 +38,7 @@ export function accountPage(step: AccountStep, { canText, messengerName, cancelU
       value: account,
       error,
       attributes: html`inputmode="email" autocomplete="username" autocapitalize="none" maxlength="320"
-      ${!messengerName && html`autofocus`}`,
+      ${(error ?? !messengerName) && html`autofocus`}`,
     },
     button: html`<button class="button ${messengerName && 'tonal'}">Send code</button>`,
   });
