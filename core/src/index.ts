@@ -1,4 +1,8 @@
 export * from './compression.ts';
+export * from './containers/boxes.ts';
+export * from './containers/elements.ts';
+export * from './containers/isTruncated.ts';
+export * from './containers/spans.ts';
 export * from './days.ts';
 export * from './hours.ts';
 export type { Parsed } from './parsed.ts';

@@ -24,8 +24,6 @@ const ACCESS = {
   secretAccessKey: 'test-secret',
 };
 
-type Flags = Record<string, string | number | boolean>;
-
 async function configure(directory: string) {
   const credentials = [{ accessKey: ACCESS.accessKeyId, secretKey: ACCESS.secretAccessKey }];
   const config = join(directory, 's3.json');
@@ -33,7 +31,7 @@ async function configure(directory: string) {
     config,
     JSON.stringify({ identities: [{ name: 'test', credentials, actions: ['Admin'] }] }),
   );
-  const flags: Flags = {
+  const flags: Record<string, string | number | boolean> = {
     dir: directory,
     ip: LOOPBACK,
     'ip.bind': LOOPBACK,
@@ -53,7 +51,7 @@ async function configure(directory: string) {
   return flags;
 }
 
-async function createBucket(endpoint: string, flags: Flags) {
+async function createBucket(endpoint: string) {
   const client = new S3({
     endpoint,
     region: ACCESS.region,
@@ -63,12 +61,9 @@ async function createBucket(endpoint: string, flags: Flags) {
   await waitFor('SeaweedFS to start', () =>
     client.createBucket({ Bucket: ACCESS.bucket }).catch(() => false),
   );
-  // Left to make its own volume, the first write would wait out the master's 15 s of warming up.
-  const grow = `http://${LOOPBACK}:${flags['master.port']}/vol/grow?count=1&collection=${ACCESS.bucket}`;
-  await waitFor('a volume', async () => (await fetch(grow)).ok);
 }
 
-/** A real S3 server on loopback, with one empty bucket. */
+/** A real S3 server on loopback, with one empty bucket. It holds writes back for its first 15 s. */
 export async function startS3Server() {
   if (!hasSeaweed) throw new Error(NO_SEAWEED);
   const directory = await mkdtemp(join(tmpdir(), 'shiftreel-s3-'));
@@ -89,7 +84,7 @@ export async function startS3Server() {
   }
 
   const endpoint = `http://${LOOPBACK}:${flags['s3.port']}`;
-  await createBucket(endpoint, flags).catch(async (error) => {
+  await createBucket(endpoint).catch(async (error) => {
     await stop();
     throw error;
   });

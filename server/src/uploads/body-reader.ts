@@ -1,8 +1,7 @@
 import { finished, type Readable } from 'node:stream';
 
-import { MB } from '@shiftreel/core';
+import { MB, type Span } from '@shiftreel/core';
 
-import type { Span } from './stores/video-store.ts';
 import { bodyTooLong } from './upload-refusals.ts';
 
 const BATCH_BYTES = MB;

@@ -5,7 +5,7 @@ import { Not, Repository } from 'typeorm';
 
 import { Log } from '../logging/log.ts';
 import { makeRoomForUpload } from './open-upload-limit.ts';
-import { probeVideo } from './probe/probe-video.ts';
+import { probeVideo } from './probe-video.ts';
 import { VideoMissingError, VideoStore } from './stores/video-store.ts';
 import { enter, Upload } from './upload.entity.ts';
 import { type HeldUpload, type UploadAddress, UploadFence } from './upload-fence.ts';

@@ -2,10 +2,11 @@ import type { Readable } from 'node:stream';
 
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
+import type { Span } from '@shiftreel/core';
 import { type EntityManager, Repository } from 'typeorm';
 import { z } from 'zod';
 
-import { type Span, VideoStore } from './stores/video-store.ts';
+import { VideoStore } from './stores/video-store.ts';
 import { enter, Upload, type VideoDetails } from './upload.entity.ts';
 
 export type VideoFile = VideoDetails & Pick<Upload, 'id' | 'sizeBytes' | 'storeKey' | 'removedAt'>;

@@ -1,6 +1,8 @@
+import { bigEndian, type Box, boxesIn, bytesOf, latin1, readStart, skip, type Span } from '@shiftreel/core';
+
 import type { OpenFile } from '../device/Files';
-import { type Box, boxesIn } from './boxes';
-import { bigEndian, blank, bytesOf, latin1, namesLocation, readStart, skip, type Span } from './spans';
+import { blank } from './blank';
+import { namesLocation } from './namesLocation';
 
 const PARENTS = ['moov', 'trak', 'udta'];
 /** Android's spelling, 3GPP's, and the XMP packet into which editors copy either. */

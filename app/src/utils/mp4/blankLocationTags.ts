@@ -1,6 +1,16 @@
+import {
+  descendants,
+  type Element,
+  ELEMENT,
+  elementsIn,
+  firstElementIn,
+  readNumber,
+  skip,
+} from '@shiftreel/core';
+
 import type { OpenFile } from '../device/Files';
-import { descendants, type Element, ELEMENT, elementsIn, firstElementIn, readNumber } from './elements';
-import { blank, namesLocation, skip } from './spans';
+import { blank } from './blank';
+import { namesLocation } from './namesLocation';
 
 const VOID_HEADER_BYTES = 5;
 const FOUR_BYTE_SIZE = 0x10;

@@ -1,8 +1,8 @@
+import { findSegment, outerBoxes } from '@shiftreel/core';
+
 import type { OpenFile } from '../device/Files';
 import { blankLocationBoxes } from './blankLocationBoxes';
 import { blankLocationTags } from './blankLocationTags';
-import { outerBoxes } from './boxes';
-import { findSegment } from './elements';
 
 /**
  * Blanks the place of recording in an MP4, MOV, WebM or Matroska file. No byte moves, so picture and sound

@@ -1,8 +1,8 @@
+import { isTruncated } from '@shiftreel/core';
 import type { Device } from '../device/Device';
 import { DeviceError } from '../device/DeviceError';
 import type { FileName, Files } from '../device/Files';
 import type { OfferedVideo } from '../device/VideoPicker';
-import { isTruncated } from '../mp4/isTruncated';
 import type { HeldVideo } from './HeldVideo';
 import { filesOf } from './KeptVideo';
 import { withOpenFile } from './withOpenFile';

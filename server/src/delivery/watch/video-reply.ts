@@ -1,12 +1,11 @@
 import type { IncomingHttpHeaders } from 'node:http';
 
 import { HttpStatus } from '@nestjs/common';
-import { formatContentRange } from '@shiftreel/core';
+import { formatContentRange, type Span } from '@shiftreel/core';
 import { create as contentDisposition } from 'content-disposition';
 import parseRange from 'range-parser';
 
 import type { Submission } from '../../submissions/submission.entity.ts';
-import type { Span } from '../../uploads/stores/video-store.ts';
 import type { VideoFile } from '../../uploads/video-file.service.ts';
 import { rangeOutsideVideo } from './watch-refusals.ts';
 

@@ -3,7 +3,9 @@ import { type FileHandle, mkdir, open, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 
-import { type Span, StoreFullError, VideoMissingError, VideoStore, type VideoWriter } from './video-store.ts';
+import type { Span } from '@shiftreel/core';
+
+import { StoreFullError, VideoMissingError, VideoStore, type VideoWriter } from './video-store.ts';
 
 /** One file per video, in one directory. */
 export class DiskVideoStore extends VideoStore {

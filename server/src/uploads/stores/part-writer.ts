@@ -1,4 +1,6 @@
-import type { Span, VideoWriter } from './video-store.ts';
+import type { Span } from '@shiftreel/core';
+
+import type { VideoWriter } from './video-store.ts';
 
 /** Stores one part, numbered from 1. */
 type StorePart = (partNumber: number, bytes: Buffer) => Promise<unknown>;

@@ -3,11 +3,11 @@ import type { Readable } from 'node:stream';
 
 import { S3, S3ServiceException } from '@aws-sdk/client-s3';
 import { HttpStatus } from '@nestjs/common';
-import { CHUNK_BYTES } from '@shiftreel/core';
+import { CHUNK_BYTES, type Span } from '@shiftreel/core';
 
 import type { S3Settings } from '../../settings/settings.ts';
 import { PartWriter } from './part-writer.ts';
-import { type Span, StoreFullError, VideoMissingError, VideoStore, type VideoWriter } from './video-store.ts';
+import { StoreFullError, VideoMissingError, VideoStore, type VideoWriter } from './video-store.ts';
 
 /** One multipart object per video. A key is the object's name and its multipart id, with a space between. */
 export class S3VideoStore extends VideoStore {

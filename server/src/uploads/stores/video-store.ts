@@ -1,9 +1,6 @@
 import type { Readable } from 'node:stream';
 
-import type { ByteRange } from '@shiftreel/core';
-
-/** The bytes from `start` up to, but not including, `end`. */
-export type Span = Pick<ByteRange, 'start' | 'end'>;
+import type { Span } from '@shiftreel/core';
 
 export interface VideoWriter {
   /** Appends. The buffers are the caller's again once this settles. */

@@ -1,11 +1,11 @@
-import { MB } from '@shiftreel/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { CLIP_FILES, clipBytes, type ClipName, paddedClip } from '../../../../test/clips/clips';
-import { bufferFile } from '../../../../test/support/bufferFile';
-import { box, damagedClips, fragments } from '../../../../test/support/mp4Boxes';
-import { isTruncated } from './isTruncated';
+import { CLIP_FILES, clipBytes, type ClipName, paddedClip } from '../../../test/clips/clips.ts';
+import { bufferFile } from '../../../test/support/bufferFile.ts';
+import { box, damagedClips, fragments } from '../../../test/support/mp4Boxes.ts';
+import { MB } from '../sizes.ts';
+import { isTruncated } from './isTruncated.ts';
 
 const truncated = (bytes: Buffer) => isTruncated(bufferFile(bytes));
 
@@ -20,6 +20,17 @@ test.each(['tiny', 'gpsXyz', 'gpsMatroska'] as const)('%s is truncated wherever 
       expect(await truncated(clip.subarray(0, length))).toBe(true);
     }),
   );
+});
+
+test('a live recording is truncated when it ends within a frame, but not between two', async () => {
+  const clip = clipBytes('noDuration');
+  // As Chrome writes it: a cluster of no stated size, and at the end the id of a frame that never came.
+  const cluster = Buffer.from('1f43b675' + 'ff' + 'e78100' + 'a3858100008000' + 'a3', 'hex');
+  const fromChrome = Buffer.concat([clip, cluster]);
+
+  expect(await truncated(clip.subarray(0, -1))).toBe(true);
+  expect(await truncated(fromChrome)).toBe(false);
+  expect(await truncated(fromChrome.subarray(0, -2))).toBe(true);
 });
 
 test('a file that ends right after its index is truncated', async () => {

@@ -1,5 +1,4 @@
-import type { OpenFile } from '../device/Files';
-import { bigEndian, readStart, type Span } from './spans';
+import { bigEndian, bytesOf, lastPlaceOf, type ReadableFile, readStart, type Span } from './spans.ts';
 
 /** Matroska, and so WebM, is a tree of elements as MP4 is one of boxes. */
 export const ELEMENT = {
@@ -9,6 +8,7 @@ export const ELEMENT = {
   seek: 0x4dbb,
   seekPosition: 0x53ac,
   cluster: 0x1f43b675,
+  timestamp: 0xe7,
   tags: 0x1254c367,
   tag: 0x7373,
   simpleTag: 0x67c8,
@@ -16,6 +16,7 @@ export const ELEMENT = {
   void: 0xec,
 };
 
+const CLUSTER_MARK = bytesOf('\x1f\x43\xb6\x75');
 const MAX_ID_BYTES = 4;
 const MAX_SIZE_BYTES = 8;
 
@@ -24,18 +25,29 @@ export interface Element {
   body: Span;
   /** True when the element claims more bytes than there are. `body` covers those that exist. */
   cutShort: boolean;
+  /** True when it was written live and states no size. `body` then runs to the end of its parent. */
+  openEnded: boolean;
 }
 
 /** The element that holds the whole recording. Null when the file is not Matroska. */
-export async function findSegment(file: OpenFile): Promise<Element | null> {
+export async function findSegment(file: ReadableFile): Promise<Element | null> {
   const first = await firstElementIn(file, { start: 0, end: file.size });
   if (first?.id !== ELEMENT.signature) return null;
   const second = await firstElementIn(file, { start: first.body.end, end: file.size });
   return second?.id === ELEMENT.segment ? second : null;
 }
 
+/** Null when no cluster starts in the file's tail. */
+export async function findLastCluster(file: ReadableFile): Promise<Element | null> {
+  const start = await lastPlaceOf(file, CLUSTER_MARK);
+  const cluster = start === null ? null : await firstElementIn(file, { start, end: file.size });
+  // The same four bytes can occur in the picture by chance.
+  const firstChild = cluster && (await firstElementIn(file, cluster.body));
+  return firstChild?.id === ELEMENT.timestamp ? cluster : null;
+}
+
 /** The elements in a span, up to the first header that makes no sense. */
-export async function* elementsIn(file: OpenFile, { start, end }: Span): AsyncGenerator<Element> {
+export async function* elementsIn(file: ReadableFile, { start, end }: Span): AsyncGenerator<Element> {
   let element = await firstElementIn(file, { start, end });
   while (element) {
     yield element;
@@ -44,7 +56,11 @@ export async function* elementsIn(file: OpenFile, { start, end }: Span): AsyncGe
 }
 
 /** The elements that a path of ids leads to from `parent`. */
-export async function* descendants(file: OpenFile, parent: Element, path: number[]): AsyncGenerator<Element> {
+export async function* descendants(
+  file: ReadableFile,
+  parent: Element,
+  path: number[],
+): AsyncGenerator<Element> {
   const [id, ...rest] = path;
   for await (const child of elementsIn(file, parent.body)) {
     if (child.id !== id) continue;
@@ -53,22 +69,24 @@ export async function* descendants(file: OpenFile, parent: Element, path: number
   }
 }
 
-export async function readNumber(file: OpenFile, { body }: Element): Promise<number> {
+export async function readNumber(file: ReadableFile, { body }: Element): Promise<number> {
   return bigEndian(await readStart(file, body, MAX_SIZE_BYTES));
 }
 
-export async function firstElementIn(file: OpenFile, { start, end }: Span): Promise<Element | null> {
+export async function firstElementIn(file: ReadableFile, { start, end }: Span): Promise<Element | null> {
   if (start >= end) return null;
   const header = await readStart(file, { start, end }, MAX_ID_BYTES + MAX_SIZE_BYTES);
   const id = leadingField(header, MAX_ID_BYTES);
   const size = id && leadingField(header.subarray(id.length), MAX_SIZE_BYTES);
   if (!size) return null;
   const bodyStart = start + id.length + size.length;
-  const claimedEnd = bodyStart + (statedSize(size) ?? end - bodyStart);
+  const bodyBytes = statedSize(size);
+  const claimedEnd = bodyBytes === null ? end : bodyStart + bodyBytes;
   return {
     id: bigEndian(id),
     body: { start: bodyStart, end: Math.min(claimedEnd, end) },
     cutShort: claimedEnd > end,
+    openEnded: bodyBytes === null,
   };
 }
 

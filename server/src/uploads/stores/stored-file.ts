@@ -1,0 +1,38 @@
+import { MB, type ReadableFile } from '@shiftreel/core';
+
+import type { VideoStore } from './video-store.ts';
+
+const READ_AHEAD_BYTES = MB;
+
+/** Random access to a finished video. It reads ahead, so that a walk over small headers takes few requests. */
+export class StoredFile implements ReadableFile {
+  /** What the store has thrown, for a caller whose parser would hide the cause. */
+  readonly faults: unknown[] = [];
+  private ahead = { start: 0, bytes: Buffer.alloc(0) };
+
+  constructor(
+    private readonly store: Pick<VideoStore, 'read'>,
+    private readonly key: string,
+    readonly size: number,
+  ) {}
+
+  async read(offset: number, length: number): Promise<Uint8Array> {
+    if (length === 0) return new Uint8Array();
+    let { ahead } = this;
+    if (offset < ahead.start || offset + length > ahead.start + ahead.bytes.length) {
+      const end = Math.min(offset + Math.max(length, READ_AHEAD_BYTES), this.size);
+      this.ahead = ahead = { start: offset, bytes: await this.fetch(offset, end) };
+    }
+    return ahead.bytes.subarray(offset - ahead.start, offset - ahead.start + length);
+  }
+
+  private async fetch(start: number, end: number): Promise<Buffer<ArrayBuffer>> {
+    try {
+      const stream = await this.store.read(this.key, { start, end });
+      return Buffer.concat((await stream.toArray()) as Buffer[]);
+    } catch (error) {
+      this.faults.push(error);
+      throw error;
+    }
+  }
+}
