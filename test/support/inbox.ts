@@ -12,7 +12,7 @@ export interface ReceivedMail {
   text: string;
   html: string;
   messageId: string;
-  replyTo?: { name: string; address: string };
+  replyTo?: { name: string; address?: string };
 }
 
 export type Inbox = Awaited<ReturnType<typeof startInbox>>;
@@ -32,9 +32,16 @@ export async function startInbox() {
       closeTimeout: 1,
       onRcptTo: ({ address }, _, done) => done(refused.has(address) ? new Error('No such mailbox') : null),
       onData(stream, { envelope }, done) {
-        simpleParser(stream).then(({ subject, text, html, messageId, replyTo }) => {
+        simpleParser(stream).then(({ subject = '', text = '', html, messageId = '', replyTo }) => {
           for (const { address } of envelope.rcptTo) {
-            mails.push({ to: address, subject, text, html, messageId, replyTo: replyTo?.value[0] });
+            mails.push({
+              to: address,
+              subject,
+              text,
+              html: html || '',
+              messageId,
+              replyTo: replyTo?.value[0],
+            });
           }
           done();
         }, done);

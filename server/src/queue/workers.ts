@@ -8,7 +8,7 @@ import type { Log } from '../logging/log.ts';
 import { queueLogger } from './queue-logger.ts';
 
 const CONCURRENT_JOBS = 4;
-const RESTART_DELAY_MS = 500;
+const RESTART_DELAY_MS = 2000;
 
 type Work = Pick<RunnerOptions, 'connectionString' | 'taskList' | 'parsedCronItems'>;
 
@@ -39,7 +39,7 @@ export class Workers {
         await this.runPool();
       } catch (err) {
         this.log.warn({ err }, 'Background jobs are waiting for the database');
-        await setTimeout(RESTART_DELAY_MS);
+        await Promise.race([setTimeout(RESTART_DELAY_MS), this.stopRequested]);
       }
     }
   }

@@ -35,9 +35,11 @@ const PUBLIC_ROUTES = [
 
 const routes: string[] = [];
 subscribe('fastify.initialization', ({ fastify }) => {
-  fastify.addHook('onRoute', ({ method, url }) => {
-    // Fastify answers HEAD with the handler of GET.
-    if (method !== 'HEAD' || !routes.includes(`GET ${url}`)) routes.push(`${method} ${url}`);
+  fastify.addHook('onRoute', ({ method: methods, url }) => {
+    for (const method of [methods].flat().sort()) {
+      // Fastify answers HEAD with the handler of GET.
+      if (method !== 'HEAD' || !routes.includes(`GET ${url}`)) routes.push(`${method} ${url}`);
+    }
   });
 });
 const closedRoutes = () => routes.filter((route) => !PUBLIC_ROUTES.includes(route));

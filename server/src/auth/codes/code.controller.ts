@@ -1,16 +1,23 @@
 import { Body, Controller, Get, HttpCode, HttpStatus, Post, Query, Res, UseFilters } from '@nestjs/common';
 import { ApiConsumes, ApiExcludeEndpoint, ApiOperation, ApiProduces } from '@nestjs/swagger';
-import { exchangeSchema, signInRequestSchema, type StartSignIn, startSignInSchema } from '@shiftreel/core';
+import { type StartSignIn, startSignInSchema } from '@shiftreel/core';
 import type { FastifyReply } from 'fastify';
-import type { z } from 'zod';
 
-import { Refusal } from '../../errors/refusal.ts';
 import { PageErrorFilter } from '../../html/page-error.filter.ts';
-import { type Page, sendPage } from '../../html/page.ts';
+import { sendPage } from '../../html/page.ts';
 import { Settings } from '../../settings/settings.ts';
-import { readAccount } from '../../users/account.ts';
 import { Network } from '../limits/network.decorator.ts';
+import type { AccountStep } from '../pages/account.page.ts';
+import { answerForm } from '../pages/answer-form.ts';
 import { openAppPage } from '../pages/open-app.page.ts';
+import {
+  accountStepSchema,
+  type CodeLink,
+  codeLinkSchema,
+  codeStepSchema,
+  type TypedCode,
+  typedCodeSchema,
+} from '../pages/page-schemas.ts';
 import { SignInPages } from '../pages/sign-in-pages.ts';
 import { Public } from '../public.decorator.ts';
 import { appUrl, pagePath, SIGN_IN_ROUTE } from '../sign-in-addresses.ts';
@@ -19,28 +26,6 @@ import { CodeService } from './code.service.ts';
 import { readCode } from './code.ts';
 
 const FORM = 'application/x-www-form-urlencoded';
-
-const accountStepSchema = startSignInSchema.partial({ account: true });
-// These pages repeat the account and the code, so a link must not be able to put other words there.
-const codeStepSchema = startSignInSchema.refine(({ account }) => readAccount(account), 'Expected an account');
-const typedCodeSchema = codeStepSchema.safeExtend({ code: exchangeSchema.shape.code });
-const linkSchema = signInRequestSchema
-  .extend({ code: exchangeSchema.shape.code })
-  .refine(({ code }) => readCode(code), 'Expected a code');
-
-/** Sends the browser on to the address that `submit` gives, or shows the form again with its refusal. */
-async function answerForm(
-  reply: FastifyReply,
-  submit: () => Promise<string>,
-  formWith: (error: string) => Page,
-): Promise<void> {
-  try {
-    reply.redirect(await submit(), HttpStatus.SEE_OTHER);
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    sendPage(reply.status(error.getStatus()).headers(error.headers), formWith(error.message));
-  }
-}
 
 /** Proving an account by a code sent to it. */
 @Public()
@@ -57,10 +42,7 @@ export class CodeController {
   @Get()
   @ApiOperation({ summary: 'The page on which a person confirms who they are' })
   @ApiProduces('text/html')
-  askForAccount(
-    @Query({ schema: accountStepSchema }) step: z.infer<typeof accountStepSchema>,
-    @Res() reply: FastifyReply,
-  ): void {
+  askForAccount(@Query({ schema: accountStepSchema }) step: AccountStep, @Res() reply: FastifyReply): void {
     sendPage(reply, this.pages.account(step));
   }
 
@@ -94,7 +76,7 @@ export class CodeController {
   @Post('code')
   @ApiExcludeEndpoint()
   async checkCode(
-    @Body({ schema: typedCodeSchema }) step: z.infer<typeof typedCodeSchema>,
+    @Body({ schema: typedCodeSchema }) step: TypedCode,
     @Network() network: string,
     @Res() reply: FastifyReply,
   ): Promise<void> {
@@ -112,10 +94,7 @@ export class CodeController {
   /** The link in the mail. It only passes the code on, because mail scanners open links too. */
   @Get('open')
   @ApiExcludeEndpoint()
-  openApp(
-    @Query({ schema: linkSchema }) { client, code }: z.infer<typeof linkSchema>,
-    @Res() reply: FastifyReply,
-  ): void {
+  openApp(@Query({ schema: codeLinkSchema }) { client, code }: CodeLink, @Res() reply: FastifyReply): void {
     const url = appUrl(this.settings.publicUrl, client, { code });
     if (client === 'browser') reply.redirect(url, HttpStatus.SEE_OTHER);
     else sendPage(reply.header('refresh', `0; url=${url}`), openAppPage(code, url));
