@@ -3,34 +3,52 @@ import styled from 'styled-components/native';
 
 import { type Tone, TONES } from '../utils/theme/tones';
 import type { Action } from './Button';
+import { Flexible } from './Flexible';
 import { Icon } from './Icon';
 import { CircleAlert, type Glyph, Info } from './icons';
-import { Row } from './layout';
+import { Fill, Row } from './layout';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import { Tinted } from './Tinted';
 import { useAnnouncement } from './useAnnouncement';
 
-export interface BannerProps {
+interface BannerProps {
+  title?: string;
   text: string;
   tone?: Tone;
   icon?: Glyph;
   action?: Action;
+  /** A second action. */
+  children?: ReactNode;
 }
 
-export function Banner({ text, tone = 'tonal', icon, action }: BannerProps): ReactNode {
+export function Banner({ title, text, tone = 'tonal', icon, action, children }: BannerProps): ReactNode {
   const { ink } = TONES[tone];
   const isError = tone === 'error';
-  useAnnouncement(text);
+  useAnnouncement(title ?? text);
   return (
     <Frame role={isError ? 'alert' : 'status'} $tone={tone}>
-      <Message $gap={12}>
-        <Icon glyph={icon ?? (isError ? CircleAlert : Info)} ink={ink} />
-        <Text $type="detail" $ink={ink} selectable>
-          {text}
-        </Text>
-      </Message>
-      {action && <TextButton {...action} ink={ink} />}
+      <Flexible width={180}>
+        <Message $gap={12}>
+          <Icon glyph={icon ?? (isError ? CircleAlert : Info)} ink={ink} />
+          <Fill>
+            {title !== undefined && (
+              <Text $type="label" $ink={ink}>
+                {title}
+              </Text>
+            )}
+            <Text $type="detail" $ink={ink} selectable>
+              {text}
+            </Text>
+          </Fill>
+        </Message>
+      </Flexible>
+      {action && (
+        <Actions>
+          <TextButton {...action} ink={ink} />
+          {children}
+        </Actions>
+      )}
     </Frame>
   );
 }
@@ -45,6 +63,12 @@ const Frame = styled(Tinted)`
 `;
 
 const Message = styled(Row)`
-  flex: 1 1 13rem;
   padding: 14px 8px;
+`;
+
+const Actions = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  justify-content: flex-end;
+  max-width: 100%;
 `;

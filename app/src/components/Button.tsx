@@ -12,13 +12,13 @@ import { Touchable } from './Touchable';
 export interface Action {
   label: string;
   icon?: Glyph;
+  busy?: boolean;
   onPress: () => void;
 }
 
 interface ButtonProps extends Action {
   tone?: 'primary' | 'tonal' | 'danger';
   disabled?: boolean;
-  busy?: boolean;
 }
 
 const DISABLED: Record<'fill' | 'ink', ColourRole> = { fill: 'surfaceHigh', ink: 'outline' };

@@ -13,7 +13,8 @@ import { TextButton } from './TextButton';
 interface DialogProps {
   title: string;
   text: string;
-  confirm: Action;
+  /** Absent when there is nothing to decide. */
+  confirm?: Action;
   /** True when confirming throws something away. */
   destructive?: boolean;
   alternative?: Action;
@@ -31,6 +32,7 @@ export function Dialog({
   closeLabel = 'Cancel',
   onClose,
 }: DialogProps): ReactNode {
+  const Close = confirm ? TextButton : Button;
   const choose = (action: Action): void => {
     onClose();
     action.onPress();
@@ -44,9 +46,15 @@ export function Dialog({
             <Text $ink="onSurfaceVariant">{text}</Text>
           </Stack>
           <Stack $gap={8}>
-            <Button {...confirm} tone={destructive ? 'danger' : 'primary'} onPress={() => choose(confirm)} />
+            {confirm && (
+              <Button
+                {...confirm}
+                tone={destructive ? 'danger' : 'primary'}
+                onPress={() => choose(confirm)}
+              />
+            )}
             {alternative && <Button {...alternative} tone="tonal" onPress={() => choose(alternative)} />}
-            <TextButton label={closeLabel} onPress={onClose} />
+            <Close label={closeLabel} onPress={onClose} />
           </Stack>
         </ScrollView>
       </Panel>

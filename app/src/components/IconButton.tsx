@@ -2,27 +2,23 @@ import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
 import type { ColourRole } from '../utils/theme/colours';
-import type { Action } from './Button';
 import { Icon } from './Icon';
+import type { Glyph } from './icons';
 import { Touchable } from './Touchable';
 
-interface IconButtonProps extends Required<Action> {
+interface IconButtonProps {
+  label: string;
+  icon: Glyph;
   fill?: ColourRole;
   ink?: ColourRole;
-  disabled?: boolean;
+  /** Null disables it. */
+  onPress: (() => void) | null;
 }
 
-export function IconButton({
-  label,
-  icon,
-  fill,
-  ink = 'onSurface',
-  disabled,
-  onPress,
-}: IconButtonProps): ReactNode {
+export function IconButton({ label, icon, fill, ink = 'onSurface', onPress }: IconButtonProps): ReactNode {
   return (
-    <Circle role="button" aria-label={label} disabled={disabled} onPress={onPress} $fill={fill}>
-      <Icon glyph={icon} ink={disabled ? 'outlineVariant' : ink} />
+    <Circle role="button" aria-label={label} disabled={!onPress} onPress={onPress} $fill={fill}>
+      <Icon glyph={icon} ink={onPress ? ink : 'outlineVariant'} />
     </Circle>
   );
 }

@@ -6,9 +6,15 @@ import { useTheme } from 'styled-components/native';
 export function Mark({ size }: { size: number }): ReactNode {
   const { primary, onPrimary } = useTheme().colours;
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="-15 -15 126 126">
-      <Rect x={-15} y={-15} width={126} height={126} rx={38} fill={primary} />
-      <G fill={onPrimary} stroke={onPrimary} strokeLinecap="round" strokeLinejoin="round">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 126 126">
+      <Rect width={126} height={126} rx={38} fill={primary} />
+      <G
+        transform="translate(15 15)"
+        fill={onPrimary}
+        stroke={onPrimary}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      >
         <Path d="M71 17H39a15.5 15.5 0 0 0 0 31h18a15.5 15.5 0 0 1 0 31H25" fill="none" strokeWidth={9} />
         <Circle cx={39} cy={32.5} r={5.5} stroke="none" />
         <Path d="M53.5 59v9l8-4.5z" strokeWidth={3.5} />

@@ -18,15 +18,15 @@ export function Page({ children }: PartProps): ReactNode {
   );
 }
 
-export function PageBody({ children }: PartProps): ReactNode {
-  return <ScrollView {...PAGE_SCROLL}>{children}</ScrollView>;
-}
+export const PAGE_CONTENT = { ...COLUMN, flexGrow: 1, paddingTop: 4, paddingBottom: 12 };
 
-/** For a page whose body is a list. */
-export const PAGE_SCROLL = {
-  keyboardShouldPersistTaps: 'handled',
-  contentContainerStyle: { ...COLUMN, flexGrow: 1, gap: 12, paddingTop: 4, paddingBottom: 12 },
-} as const;
+export function PageBody({ children }: PartProps): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[PAGE_CONTENT, { gap: 12 }]}>
+      {children}
+    </ScrollView>
+  );
+}
 
 export function PageFooter({ children }: PartProps): ReactNode {
   const { bottom } = useSafeAreaInsets();

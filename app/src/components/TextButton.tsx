@@ -12,7 +12,6 @@ interface TextButtonProps extends Action {
   /** For screen readers, where the label leans on what stands beside it. */
   fullLabel?: string;
   ink?: ColourRole;
-  busy?: boolean;
 }
 
 export function TextButton({

@@ -38,3 +38,8 @@ export const Divider = styled.View`
   height: 1px;
   background-color: ${colour('outlineVariant')};
 `;
+
+/** Lets a button's empty margin hang outside a card's padding, so that what is seen of it lines up. */
+export const Overhang = styled.View`
+  margin: -12px -10px;
+`;

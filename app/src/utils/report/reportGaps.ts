@@ -4,7 +4,10 @@ import type { DraftLine } from './Report';
 import type { ProjectsById } from './useProjects';
 
 /** While the projects are unknown, any is taken as open: the platform checks again. */
-export function faultsOf(lines: readonly DraftLine[], projects: ProjectsById | undefined): ReportFault[] {
+export function faultsOf(
+  lines: readonly Pick<DraftLine, 'id' | 'projectId' | 'hours'>[],
+  projects: ProjectsById | undefined,
+): ReportFault[] {
   return reportFaults(lines, (id) => (projects ? projects.get(id) : { active: true }));
 }
 

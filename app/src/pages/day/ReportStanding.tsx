@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Check, WandSparkles } from '../../components/icons';
+import { Remark } from '../../components/Remark';
+import type { DayFacts } from '../../utils/days/DayFacts';
+import { pendingItems } from '../../utils/days/planSend';
+import { sendDay } from '../../utils/days/sendDay';
+import { describeGaps } from '../../utils/report/reportGaps';
+import type { OpenReport } from '../../utils/report/useReport';
+import { useWorkspace } from '../../utils/services/WorkspaceContext';
+
+interface ReportStandingProps {
+  day: DayFacts;
+  open: OpenReport;
+}
+
+/** Where the report stands, and the one tap that moves it on. */
+export function ReportStanding({ day, open }: ReportStandingProps): ReactNode {
+  const workspace = useWorkspace();
+  const { report, faults } = open;
+  const gaps = describeGaps(faults).join(' · ');
+  const retry = {
+    label: 'Retry report',
+    onPress: (): void => void sendDay(workspace, day.date, { video: false, report }),
+  };
+
+  switch (report.status.state) {
+    case 'Sent':
+      return null;
+    case 'Failed':
+      return <Banner tone="error" text={report.status.message} action={retry} />;
+    case 'Ready':
+      return gaps ? <Remark kind="error" text={gaps} /> : <Remark kind="done" text="Ready" />;
+    case 'Draft':
+      return (
+        <>
+          <Remark kind="lacking" text={gaps || 'Not marked Ready yet'} />
+          <NextStep open={open} />
+          {pendingItems(day).report && (
+            <Banner text="The report goes as it was when you pressed Send, without these changes" />
+          )}
+        </>
+      );
+  }
+}
+
+function NextStep({ open }: { open: OpenReport }): ReactNode {
+  if (open.canSuggestHours) {
+    return (
+      <Button label="Use suggested hours" icon={WandSparkles} tone="tonal" onPress={open.suggestAndFinish} />
+    );
+  }
+  if (open.faults.length > 0) return null;
+  return <Button label="Mark ready" icon={Check} tone="tonal" onPress={() => open.editor.markReady()} />;
+}

@@ -1,0 +1,30 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { isDay, isFutureDay, localDay, SIGN_IN_PATH } from '@shiftreel/core';
+
+import type { Routes } from './Routes';
+
+const HOME = { name: 'Home' };
+
+/** The pages' addresses in a browser. An address opens on top of the pages that lead to it, so Back works after a reload. */
+export const linking: LinkingOptions<Routes> = {
+  prefixes: [],
+  config: {
+    screens: {
+      SignIn: SIGN_IN_PATH,
+      Home: '',
+      Day: 'day/:date',
+      Compression: 'day/:date/video',
+      Report: 'day/:date/report',
+      Share: 'share',
+    },
+  },
+  getStateFromPath(path, config) {
+    const route = getStateFromPath(path, config)?.routes[0];
+    if (route?.name === 'Share') return { routes: [HOME, route] };
+
+    const { date = '' }: { date?: string } = route?.params ?? {};
+    if (!route || !isDay(date) || isFutureDay(date, localDay())) return { routes: [HOME] };
+    const day = { name: 'Day', params: { date } };
+    return { routes: route.name === 'Day' ? [HOME, day] : [HOME, day, route] };
+  },
+};
