@@ -27,15 +27,17 @@ export class ApiError extends Error {
   ) {
     super(message);
   }
+
+  /** Trying again later can cure it. */
+  get isPassing(): boolean {
+    return this.fault === 'unreachable' || this.fault === 'intercepted' || this.fault === 'unavailable';
+  }
+
+  get isRefusal(): boolean {
+    return this.fault === 'refused' || this.fault === 'gone';
+  }
 }
 
 export function apiFaultOf(error: unknown): ApiFault | null {
   return error instanceof ApiError ? error.fault : null;
-}
-
-const PASSING_FAULTS: readonly ApiFault[] = ['unreachable', 'intercepted', 'unavailable'];
-
-/** Whether trying again later can cure it. */
-export function isPassing(error: ApiError): boolean {
-  return PASSING_FAULTS.includes(error.fault);
 }

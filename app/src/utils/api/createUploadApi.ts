@@ -30,7 +30,8 @@ export function createUploadApi(http: HttpClient): UploadApi {
     },
 
     async cancel(url, signal) {
-      await http.call({ method: 'DELETE', url, signal });
+      const { status } = await http.call({ method: 'DELETE', url, signal });
+      if (status !== 204) throw new ApiError('intercepted');
     },
   };
 }

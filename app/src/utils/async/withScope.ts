@@ -1,5 +1,3 @@
-import { onAbort } from './onAbort';
-
 /** Gives `work` a controller that aborts with its parent and when the work ends, so nothing outlives it. */
 export async function withScope<Result>(
   parent: AbortSignal,
@@ -7,7 +5,8 @@ export async function withScope<Result>(
 ): Promise<Result> {
   const scope = new AbortController();
   const close = (): void => scope.abort();
-  onAbort(parent, close);
+  if (parent.aborted) close();
+  parent.addEventListener('abort', close);
   try {
     return await work(scope);
   } finally {

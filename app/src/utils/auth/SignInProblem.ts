@@ -1,6 +1,6 @@
 import { NOT_LINKED_MESSAGE, notLinkedSchema } from '@shiftreel/core';
 
-import { ApiError, isPassing } from '../api/ApiError';
+import { ApiError } from '../api/ApiError';
 
 export type SignInProblem =
   | { kind: 'offline' | 'refused' | 'sessionEnded'; message: string }
@@ -18,5 +18,5 @@ export function signInProblemFor(error: unknown): SignInProblem {
   const notLinked = notLinkedSchema.safeParse(error.body);
   if (notLinked.success)
     return { kind: 'notLinked', message: NOT_LINKED_MESSAGE, account: notLinked.data.account };
-  return { kind: isPassing(error) ? 'offline' : 'refused', message: error.message };
+  return { kind: error.isPassing ? 'offline' : 'refused', message: error.message };
 }

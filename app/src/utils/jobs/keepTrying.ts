@@ -1,4 +1,4 @@
-import { ApiError, isPassing } from '../api/ApiError';
+import { ApiError } from '../api/ApiError';
 import { onAbort } from '../async/onAbort';
 import { throwIfAborted } from '../async/throwIfAborted';
 import { withScope } from '../async/withScope';
@@ -18,7 +18,7 @@ export async function keepTrying(task: Task, attempt: () => Promise<void>): Prom
       task.progress.wait(task.key, null);
       return;
     } catch (error) {
-      if (!(error instanceof ApiError && isPassing(error))) throw error;
+      if (!(error instanceof ApiError && error.isPassing)) throw error;
       if (task.nudges.getState() === nudgesBefore) await backOff(task, error, backoffMs);
     }
   }

@@ -1,6 +1,7 @@
 import { addDays, localDay, type Profile } from '@shiftreel/core';
 
 import type { CachedQuery } from '../api/createQueryClient';
+import { onAbort } from '../async/onAbort';
 import type { SendSwitches } from '../days/DayBook';
 import { HISTORY_PAGE_DAYS } from '../days/history';
 import type { DaySubmissions } from '../days/submissions';
@@ -47,7 +48,8 @@ export async function loadUserRecords(
     profile: store<Profile>('profile'),
     cache: store<CachedQuery>('cache'),
   };
-  await Promise.all(Object.values(records).map((collection) => collection.load(signal)));
+  const subscriptions = await Promise.all(Object.values(records).map((collection) => collection.load()));
+  onAbort(signal, ...subscriptions);
   await prune(records);
   return records;
 }

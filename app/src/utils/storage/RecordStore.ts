@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { onAbort } from '../async/onAbort';
-import type { Watchable } from '../device/Watchable';
+import type { Unsubscribe, Watchable } from '../device/Watchable';
 import type { Saver } from './Saver';
 
 export type Records<Value> = Readonly<Record<string, Value>>;
@@ -18,8 +17,8 @@ export class RecordStore<Value> implements Watchable<Records<Value>> {
     private readonly prefix: string,
   ) {}
 
-  /** Reads what is stored, and follows other windows until the signal aborts. */
-  async load(signal?: AbortSignal): Promise<void> {
+  /** Reads what is stored, and follows other windows from then on. */
+  async load(): Promise<Unsubscribe> {
     const { storage } = this.saver;
     const idOf = (key: string): string => key.slice(this.prefix.length);
     const entries = await storage.entries(this.prefix);
@@ -27,12 +26,11 @@ export class RecordStore<Value> implements Watchable<Records<Value>> {
       Object.fromEntries(entries.map(([key, json]) => [idOf(key), JSON.parse(json) as Value])),
     );
 
-    const stopFollowing = storage.onOutsideChange((key, json) => {
+    return storage.onOutsideChange((key, json) => {
       if (!key.startsWith(this.prefix)) return;
       if (json === null) this.forget(idOf(key));
       else this.store.setState({ [idOf(key)]: JSON.parse(json) as Value });
     });
-    if (signal) onAbort(signal, stopFollowing);
   }
 
   get(id: string): Value | undefined {

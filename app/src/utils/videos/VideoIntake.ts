@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Device } from '../device/Device';
 import type { OfferedVideo, PickerSource } from '../device/VideoPicker';
 import type { Watchable } from '../device/Watchable';
+import { readEverybodys } from '../storage/readEverybodys';
 import type { RecordStore } from '../storage/RecordStore';
 import type { HeldVideo } from './HeldVideo';
 import { type IntakeProblem, intakeProblemFor } from './IntakeProblem';
@@ -27,6 +28,9 @@ export class VideoIntake {
     await this.held.load();
     // A copy that a restart cut off cannot be finished: the picker's grant has lapsed.
     await this.held.prune(({ isStored, heldAt }) => !isStored || hasExpired(heldAt));
+    // After a kill in mid hand-over the files are the job's, and discarding them would ruin it.
+    const jobs = await readEverybodys<{ id: string }>(this.device.storage, 'jobs');
+    await this.held.prune(({ id }) => jobs.some((job) => job.id === id));
   }
 
   start(): void {
@@ -52,14 +56,13 @@ export class VideoIntake {
     if (current) await this.amend(current.id, { date });
   }
 
-  /** Waits for the copy, then lets go of it once `startJob` has stored its job. False if it proved unusable. */
+  /** Waits for the copy, then makes it `startJob`'s in one move. False if it proved unusable. */
   async handOver(startJob: (video: KeptVideo) => Promise<void>): Promise<boolean> {
     const id = this.current()?.id;
     await this.keeping;
     const current = this.current();
     if (!current?.video || !current.isStored || current.id !== id) return false;
-    await startJob(current.video);
-    await this.held.remove(current.id);
+    await Promise.all([startJob(current.video), this.held.remove(current.id)]);
     return true;
   }
 

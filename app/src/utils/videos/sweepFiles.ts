@@ -3,7 +3,7 @@ import { UPLOAD_LIFETIME_MS } from '@shiftreel/core';
 import type { Device } from '../device/Device';
 import type { FileName } from '../device/Files';
 import type { VideoJob } from '../jobs/VideoJob';
-import { prefixOf } from '../storage/prefixOf';
+import { readEverybodys } from '../storage/readEverybodys';
 import type { HeldVideo } from './HeldVideo';
 import { filesOf } from './KeptVideo';
 import { removeFiles } from './removeFiles';
@@ -19,13 +19,10 @@ function neededBy({ id, stage }: VideoJob): FileName[] {
 
 /** Deletes every file that is a week old or that nobody's job needs, whoever is signed in. */
 export async function sweepFiles({ files, storage }: Device): Promise<void> {
-  const read = async <Value>(prefix: string): Promise<Value[]> =>
-    (await storage.entries(prefix)).map(([, json]) => JSON.parse(json) as Value);
-
   // In the order in which a video passes through them, so that one on its way is never missed.
   const names = await files.list();
-  const held = await read<HeldVideo>(prefixOf('held'));
-  const jobs = await read<VideoJob>(prefixOf('jobs'));
+  const held = await readEverybodys<HeldVideo>(storage, 'held');
+  const jobs = await readEverybodys<VideoJob>(storage, 'jobs');
 
   const needed = new Set([
     ...held.filter(({ heldAt }) => !hasExpired(heldAt)).flatMap(({ id }) => Object.values(filesOf(id))),

@@ -1,4 +1,4 @@
-import { apiFaultOf } from '../../api/ApiError';
+import { ApiError } from '../../api/ApiError';
 import { filesOf } from '../../videos/KeptVideo';
 import { removeFiles } from '../../videos/removeFiles';
 import { keepTrying } from '../keepTrying';
@@ -8,11 +8,13 @@ import type { UploadSession } from '../VideoJob';
 /** Frees what a cancelled job holds, on the device at once and on the platform as soon as it can be reached. */
 export async function discardJob(task: Task, session: UploadSession | null): Promise<void> {
   await removeFiles(task.device.files, Object.values(filesOf(task.key)));
-  try {
-    if (session) await keepTrying(task, () => task.uploads.cancel(session.url, task.signal));
-  } catch (error) {
-    // The upload is gone already, or was sent before the Cancel arrived.
-    if (apiFaultOf(error) !== 'gone' && apiFaultOf(error) !== 'refused') throw error;
-  }
+  if (session)
+    await keepTrying(task, () => task.uploads.cancel(session.url, task.signal).catch(acceptIfFinal));
   await task.outbox.jobs.remove(task.key);
+}
+
+/** The platform refuses when the video was sent before the Cancel arrived. A proxy's refusal settles nothing. */
+function acceptIfFinal(error: unknown): void {
+  if (!(error instanceof ApiError && error.isRefusal)) throw error;
+  if (error.fault === 'refused' && !error.body) throw new ApiError('intercepted');
 }

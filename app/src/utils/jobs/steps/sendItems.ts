@@ -42,7 +42,7 @@ export function sendItems(task: Task, date: Day, shutdown: AbortSignal): Promise
 }
 
 function refusalOfEachItem({ videoFileId, report }: SendRequest, error: unknown): SendResult {
-  if (!(error instanceof ApiError) || (error.fault !== 'refused' && error.fault !== 'gone')) throw error;
+  if (!(error instanceof ApiError && error.isRefusal)) throw error;
   const failed: ItemFailed = { ok: false, code: error.fault, message: error.message };
   return { video: videoFileId ? failed : undefined, report: report ? failed : undefined };
 }
