@@ -31,13 +31,16 @@ export class ForegroundService {
     });
   }
 
-  readonly show = (activity: Activity | null): void => {
-    this.notice = activity && noticeFor(activity);
-    this.refresh();
-  };
+  readonly show = (activity: Activity | null): void => this.request(activity && noticeFor(activity));
 
-  /** Also tries again what the system has refused. */
-  refresh(): void {
+  /** For a service that the system has refused or timed out, and a notification allowed only since. */
+  showAgain(): void {
+    this.request(this.notice);
+  }
+
+  private request(notice: Notice | null): void {
+    if (!notice && !this.notice) return;
+    this.notice = notice;
     this.outdated = true;
     if (!this.updating) void this.update();
   }

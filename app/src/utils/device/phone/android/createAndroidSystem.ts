@@ -20,7 +20,7 @@ export function createAndroidSystem(onScreen: Watchable<boolean>, onCancel: (dat
   onScreen.subscribe((isOnScreen) => {
     if (!isOnScreen) return;
     wallpaperColour.setState(native.wallpaperColour());
-    service.refresh();
+    service.showAgain();
   });
   removePartialVideos(Paths.cache);
 
