@@ -1,0 +1,85 @@
+import type { BrowserContext, FileChooser, Page } from '@playwright/test';
+
+import { apiClient, codeIn } from '../../support/apiClient.ts';
+import type { Inbox } from '../../support/inbox.ts';
+
+/** A path, or a file's bytes. */
+export type VideoFile = string | Buffer;
+export type Size = 'Platform limit' | { megabytes: number } | { percent: number };
+
+/** Signs in over HTTP and leaves the session where the app finds it on its first load. Gives the user's client. */
+export async function signInAhead(context: BrowserContext, url: string, inbox: Inbox, account: string) {
+  const nobody = apiClient(url);
+  await nobody.post('/auth/messenger/start', { account });
+  const code = codeIn((await inbox.next(account)).text);
+  const { body: session } = await nobody.post('/auth/messenger/exchange', { code });
+  await context.setStorageState({
+    cookies: [],
+    origins: [{ origin: url, localStorage: [{ name: 'session', value: JSON.stringify(session) }] }],
+  });
+  return apiClient(url, session.platformToken);
+}
+
+/** The steps of the video flow, as a user takes them. */
+export class AppDriver {
+  constructor(readonly page: Page) {}
+
+  button(name: string) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  get prediction() {
+    return this.page.getByRole('status', { name: 'Predicted size' });
+  }
+
+  get videoSection() {
+    return this.page.getByRole('region', { name: 'Video' });
+  }
+
+  async openPicker(): Promise<FileChooser> {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.button('Pick video').click(),
+    ]);
+    return chooser;
+  }
+
+  async pickVideo(file: VideoFile) {
+    const chooser = await this.openPicker();
+    await chooser.setFiles(
+      typeof file === 'string' ? file : { name: 'day.mp4', mimeType: 'video/mp4', buffer: file },
+    );
+  }
+
+  /** Drags files from the desktop onto the window. */
+  async dropFiles(...paths: string[]) {
+    const devTools = await this.page.context().newCDPSession(this.page);
+    const data = { items: [], files: paths, dragOperationsMask: 1 };
+    for (const type of ['dragEnter', 'dragOver', 'drop'] as const) {
+      await devTools.send('Input.dispatchDragEvent', { type, x: 100, y: 100, data });
+    }
+  }
+
+  async chooseSize(size: Size) {
+    const mode = (name: string) => this.page.getByRole('radio', { name }).click();
+    const fill = (name: string, value: number) =>
+      this.page.getByRole('textbox', { name }).fill(String(value));
+    if (size === 'Platform limit') {
+      await mode(size);
+    } else if ('megabytes' in size) {
+      await mode('Megabytes');
+      await fill('Size in megabytes', size.megabytes);
+    } else {
+      await mode('Percent');
+      await fill('Percent of the original', size.percent);
+    }
+  }
+
+  /** From Home or Day, up to the moment when Day shows the job. */
+  async startVideo(file: VideoFile, size: Size) {
+    await this.pickVideo(file);
+    await this.chooseSize(size);
+    await this.button('Compress').click();
+    await this.videoSection.waitFor();
+  }
+}
