@@ -2,6 +2,10 @@ import { defineConfig } from '@playwright/test';
 
 import { chromiumPath } from './support/chromiumPath.ts';
 
+// Tests and browser share a zone in which it is about noon, so that no run crosses midnight. Workers inherit it.
+const hoursPastNoon = new Date().getUTCHours() - 12;
+process.env.TZ = process.env.NOON_ZONE ??= `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}`;
+
 export default defineConfig({
   fullyParallel: true,
   // Each worker runs a server and a browser of its own.
