@@ -23,8 +23,11 @@ export function createAdapter({ settings, log }: ServerServices): FastifyAdapter
     },
   });
   const fastify = adapter.getInstance();
-  // Replies are personal, so a route must ask to be cached.
-  fastify.addHook('onRequest', (_, reply, done) => {
+  fastify.addHook('onRequest', ({ raw: { headers } }, reply, done) => {
+    // Many clients call every request JSON, and Fastify would refuse those that have no body.
+    const hasBody = Number(headers['content-length']) > 0 || 'transfer-encoding' in headers;
+    if (!hasBody && headers['content-type']?.includes('json')) delete headers['content-type'];
+    // Replies are personal, so a route must ask to be cached.
     reply.header('cache-control', 'no-store');
     done();
   });

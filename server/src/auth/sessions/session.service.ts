@@ -11,10 +11,20 @@ const SESSION_MS = 30 * 24 * 60 * 60 * 1000;
 
 @Injectable()
 export class SessionService {
+  private readonly userByTokenSql: string;
+
   constructor(
     @InjectRepository(StoredSession) private readonly sessions: Repository<StoredSession>,
-    @InjectRepository(User) private readonly users: Repository<User>,
-  ) {}
+    @InjectRepository(User) users: Repository<User>,
+  ) {
+    // Written once, because every request runs it.
+    const columns = users.metadata.columns.map(
+      ({ databaseName, propertyName }) => `users.${databaseName} AS "${propertyName}"`,
+    );
+    this.userByTokenSql = `
+      SELECT ${columns.join(', ')} FROM users JOIN sessions ON user_id = users.id
+      WHERE token_hash = $1 AND expires_at > now() AND active`;
+  }
 
   async begin(user: User): Promise<Session> {
     const platformToken = randomToken();
@@ -29,14 +39,9 @@ export class SessionService {
     };
   }
 
-  findUser(token: string): Promise<User | null> {
-    return this.users
-      .createQueryBuilder('user')
-      .innerJoin(StoredSession, 'session', 'session.userId = user.id')
-      .where('session.tokenHash = :hash AND session.expiresAt > now() AND user.active', {
-        hash: sha256(token),
-      })
-      .getOne();
+  async findUser(token: string): Promise<User | undefined> {
+    const [user] = await this.sessions.query<User[]>(this.userByTokenSql, [sha256(token)]);
+    return user;
   }
 
   async end(token: string): Promise<void> {
