@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { MB, parseContentRange } from '@shiftreel/core';
 import { AppState } from 'react-native';
 
@@ -98,14 +100,7 @@ test('a phone too full to cut the next part says so', async () => {
 });
 
 test.each([
-  [
-    'before the encoder has started',
-    () =>
-      passUntil(
-        () => encoder.orders.length,
-        () => Promise.resolve(),
-      ),
-  ],
+  ['before the encoder has started', () => setImmediate()],
   ['while it encodes', () => app.reach('Compressing', 50)],
   ['while it finishes the file', () => app.reach('Compressing', 97).then(() => pass(500))],
   ['while it uploads', () => app.reach('Uploading', 50)],

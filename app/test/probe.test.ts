@@ -1,10 +1,15 @@
-import { appFiles } from './native/disk';
+import { createPhoneDevice } from '../src/utils/device/phone/createPhoneDevice';
+import { appFiles, DOCUMENTS, type StoredFile, writeFile } from './native/disk';
 import { handles } from './native/fileSystem';
 import { isAndroid } from './native/lifecycle';
-import { bareDevice, VIDEO, VIDEO_URI } from './support/bareDevice';
 import { PLAIN_AAC, recording } from './support/recording';
 
-const probe = (video) => bareDevice(video).encoder.probe(VIDEO);
+const VIDEO_URI = `${DOCUMENTS}videos/video.mp4`;
+
+function probe(video: StoredFile) {
+  writeFile(VIDEO_URI, video);
+  return createPhoneDevice().encoder.probe('video.mp4');
+}
 
 afterEach(() => {
   expect(handles.open).toBe(0);
