@@ -19,6 +19,8 @@ export class Simulation {
   readonly promised = new Map<string, Promises>(
     [0, 1].map((daysAgo) => [this.dateOf({ daysAgo }), { draft: 0 }]),
   );
+  /** A Cancel that a full disk refused is undone by a kill, and the user then repeats it. */
+  private readonly unwantedJobs = new Set<string>();
   private drafts = 0;
 
   constructor(private readonly world: World) {}
@@ -54,6 +56,8 @@ export class Simulation {
     const { app } = this.world;
     const { outbox } = app.workspace;
     const promises = this.promised.get(date);
+    const job = outbox.jobOf(date);
+    if (job && app.phone.isFull && step.type === 'cancel') this.unwantedJobs.add(job.id);
     switch (step.type) {
       case 'addVideo':
         Object.assign(promises, { video: undefined, report: undefined });
@@ -138,6 +142,8 @@ export class Simulation {
     for (let round = 0; round < 200; round++) {
       await this.reopenApp();
       for (const date of this.promised.keys()) {
+        if (this.unwantedJobs.has(app.day(date).job?.id))
+          void app.workspace.outbox.cancel(date, { sendReport: true });
         void app.workspace.outbox.retry(date);
         if (app.day(date).report?.status.state === 'Failed') void this.pressSend(date);
       }
