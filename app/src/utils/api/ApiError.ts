@@ -1,3 +1,5 @@
+import type { ErrorBody } from '@shiftreel/core';
+
 export type ApiFault =
   /** No reply came. */
   | 'unreachable'
@@ -23,7 +25,7 @@ export class ApiError extends Error {
     readonly fault: ApiFault,
     message = DEFAULT_MESSAGES[fault],
     /** The platform's own error body, when it sent one. */
-    readonly body?: unknown,
+    readonly body?: ErrorBody,
   ) {
     super(message);
   }

@@ -27,9 +27,8 @@ function proxyRefusal(status: number): string {
 
 export function errorFor(reply: HttpReply): ApiError {
   const fault = faultFor(reply.status);
-  const body = jsonOf(reply);
-  const explained = errorSchema.safeParse(body);
-  if (explained.success) return new ApiError(fault, explained.data.message, body);
+  const { data: body } = errorSchema.loose().safeParse(jsonOf(reply));
+  if (body) return new ApiError(fault, body.message, body);
   return new ApiError(fault, fault === 'refused' ? proxyRefusal(reply.status) : undefined);
 }
 

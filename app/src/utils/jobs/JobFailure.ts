@@ -27,7 +27,10 @@ export function lackOfSpace(neededBytes: number, freeBytes: number): string {
 
 export function failureFor(error: unknown): JobFailure {
   if (error instanceof JobError) return error.failure;
-  if (error instanceof ApiError) return retryable(error.message);
+  if (error instanceof ApiError) {
+    // The same bytes would only be turned down again.
+    return { remedy: error.body?.code === 'not_a_video' ? 'pickAgain' : 'retry', message: error.message };
+  }
   if (deviceFaultOf(error) === 'noSpace')
     return retryable('This device ran out of space. Free some, then retry');
   return retryable("This device couldn't prepare the video");
