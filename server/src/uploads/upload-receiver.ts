@@ -4,6 +4,7 @@ import { type BeforeApplicationShutdown, Injectable } from '@nestjs/common';
 import { type ByteRange, formatSize } from '@shiftreel/core';
 
 import { BodyReader } from './body-reader.ts';
+import { freeBuffers } from './free-buffers.ts';
 import { VideoStore, type VideoWriter } from './stores/video-store.ts';
 import { CHECKPOINT_MS, type HeldUpload, UploadFence } from './upload-fence.ts';
 import { invalidRange, pastOffset } from './upload-refusals.ts';
@@ -80,6 +81,7 @@ async function copyUntilCheckpoint(reader: BodyReader, writer: VideoWriter): Pro
   for (let leftMs = CHECKPOINT_MS; leftMs > 0 && !reader.done; leftMs = due - performance.now()) {
     const batch = await reader.take(leftMs);
     if (batch.length > 0) await writer.write(batch);
+    freeBuffers(batch);
   }
   return writer.sync();
 }
