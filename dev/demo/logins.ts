@@ -6,7 +6,7 @@ export const LOGINS = [
     account: DEVELOPER,
     name: 'Demo Developer',
     kind: 'Reports on',
-    note: 'Has three commits today and some days sent.',
+    note: 'Has three commits today.',
   },
   { account: '+12025550123', name: 'Demo Designer', kind: 'Reports off', note: 'Sends videos only.' },
   {

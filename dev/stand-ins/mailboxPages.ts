@@ -13,7 +13,7 @@ const STYLES = `
   nav a { display: block; padding: 0.75rem; border-radius: 0.875rem; color: inherit; text-decoration: none; }
   nav a:hover { background: var(--background); }
   nav a[aria-current='true'] { background: var(--tonal); }
-  nav .muted { font-size: 0.875rem; }
+  nav .muted span { overflow: hidden; font-size: 0.875rem; text-overflow: ellipsis; white-space: nowrap; }
   iframe { width: 100%; height: max(30rem, 100vh - 22rem); border: 1px solid var(--divider); border-radius: 0.875rem; }
   .bubble { max-width: 26rem; padding: 1rem; border-radius: 1.25rem 1.25rem 1.25rem 0.25rem; background: var(--tonal); color: var(--onTonal); }
   .bubble span { white-space: pre-line; }
