@@ -7,9 +7,10 @@ import { VideoFileService } from '../../uploads/video-file.service.ts';
 import { User } from '../../users/user.entity.ts';
 import { Submission } from '../submission.entity.ts';
 import { FORWARD_SUBMISSIONS } from './forward-submissions.task.ts';
-import { judgeReport, storeReport } from './report-intake.ts';
-import type { Sending } from './verdict.ts';
-import { judgeVideo, videoStored } from './video-intake.ts';
+import { judgeReport } from './judge-report.ts';
+import { judgeVideo } from './judge-video.ts';
+import { storeReport } from './store-report.ts';
+import { reportStored, type Sending, videoStored } from './verdict.ts';
 
 @Injectable()
 export class SendService {
@@ -42,7 +43,9 @@ export class SendService {
 
     const submission = await this.submit(sending, video?.accepted?.id ?? null);
     if (video?.accepted) result.video = videoStored(submission);
-    if (report?.accepted) result.report = await storeReport(transaction, submission, report.accepted);
+    if (report?.accepted) {
+      result.report = reportStored(await storeReport(transaction, submission, report.accepted), submission);
+    }
     return result;
   }
 

@@ -2,11 +2,7 @@ import { formatDay, type VideoResult } from '@shiftreel/core';
 
 import type { VideoFile } from '../../uploads/video-file.service.ts';
 import { Submission } from '../submission.entity.ts';
-import { refused, type Sending, type Verdict } from './verdict.ts';
-
-export function videoStored({ submittedAt }: Submission): VideoResult {
-  return { ok: true, submittedAt: submittedAt.toISOString() };
-}
+import { refused, type Sending, type Verdict, videoStored } from './verdict.ts';
 
 export async function judgeVideo(
   { transaction, day }: Sending,
