@@ -9,7 +9,6 @@ import { parsePath } from '../admin/parse-path.ts';
 import { InputError } from '../errors/input-error.ts';
 import { COMMAS, SEMICOLONS } from './export/export-csv.ts';
 import { ExportService } from './export/export.service.ts';
-import { overwriteNpmBanner } from './export/npm-banner.ts';
 import { replaceFile } from './export/replace-file.ts';
 import { MissingService } from './missing/missing.service.ts';
 
@@ -22,11 +21,19 @@ interface MissingOptions extends DayRange {
   mail?: true;
 }
 
+const EXPORT_EXAMPLES = `
+To a file:
+  npm run admin -- export --from 2027-01-01 --to 2027-01-31 --output january.csv
+
+To standard output, where --silent keeps npm's own lines out of the CSV:
+  npm run --silent admin -- export --from 2027-01-01 --to 2027-01-31`;
+
 export function addAccountingCommands(program: Command, admin: Admin): void {
   rangeCommand(program, 'export')
     .description('write the lines of the reports in force as CSV')
     .option('--output <file>', 'write to this file instead of standard output', parsePath)
     .option('--semicolons', 'separate with semicolons and write decimal commas, for Excel in much of Europe')
+    .addHelpText('after', EXPORT_EXAMPLES)
     .action((options: ExportOptions) => exportReports(admin, options));
 
   rangeCommand(program, 'missing')
@@ -49,8 +56,17 @@ function rangeCommand(program: Command, name: string): Command {
 async function exportReports(admin: Admin, { output, semicolons, ...range }: ExportOptions): Promise<void> {
   const service = await admin.get(ExportService);
   await service.writeCsv(range, semicolons ? SEMICOLONS : COMMAS, (chunks) =>
-    output ? replaceFile(output, chunks) : pipeline(overwriteNpmBanner(chunks), admin.out, { end: false }),
+    output ? replaceFile(output, chunks) : print(chunks, admin),
   );
+}
+
+async function print(chunks: AsyncIterable<string>, { out }: Admin): Promise<void> {
+  try {
+    await pipeline(chunks, out, { end: false });
+  } catch (error) {
+    // A reader that has seen enough, such as `head`, is no fault.
+    if ((error as NodeJS.ErrnoException).code !== 'EPIPE') throw error;
+  }
 }
 
 async function listMissing(admin: Admin, { mail, ...range }: MissingOptions): Promise<void> {

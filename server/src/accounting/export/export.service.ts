@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+
 import { Injectable } from '@nestjs/common';
 import type { DayRange } from '@shiftreel/core';
 import { DataSource, type EntityManager } from 'typeorm';
@@ -19,7 +21,7 @@ const OPEN_LINES_IN_FORCE = `
 
 const NEXT_LINES = 'FETCH 500 FROM lines_in_force';
 
-export type WriteChunks = (chunks: AsyncIterable<string>) => Promise<void>;
+type WriteChunks = (chunks: AsyncIterable<string>) => Promise<void>;
 
 @Injectable()
 export class ExportService {
@@ -35,7 +37,13 @@ export class ExportService {
 }
 
 async function* csvChunks(transaction: EntityManager, dialect: CsvDialect): AsyncGenerator<string> {
-  const nextRows = (): Promise<ExportRow[]> => transaction.query(NEXT_LINES);
   yield csvHeader(dialect);
-  for (let rows = await nextRows(); rows.length > 0; rows = await nextRows()) yield csvRows(rows, dialect);
+  // Reading ahead lets the database prepare the next batch while this one is written.
+  const readAhead: AsyncIterable<ExportRow[]> = Readable.from(batches(transaction), { highWaterMark: 2 });
+  for await (const rows of readAhead) yield csvRows(rows, dialect);
+}
+
+async function* batches(transaction: EntityManager): AsyncGenerator<ExportRow[]> {
+  const fetchBatch = (): Promise<ExportRow[]> => transaction.query(NEXT_LINES);
+  for (let rows = await fetchBatch(); rows.length > 0; rows = await fetchBatch()) yield rows;
 }
