@@ -1,3 +1,5 @@
+import { constants } from 'node:zlib';
+
 import compress from '@fastify/compress';
 import serveStatic from '@fastify/static';
 import { SIGN_IN_PATH } from '@shiftreel/core';
@@ -10,7 +12,12 @@ const HASHED_FILE = /[.-][\da-f]{32}(@\dx)?\.\w+$/;
 
 /** A Fastify plugin, so that compression stays away from the API and the videos. */
 export async function browserApp(scope: FastifyInstance, { root }: { root: string }): Promise<void> {
-  await scope.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await scope.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    // At its default of 4, Brotli does no better than gzip on the app's script.
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } },
+  });
   await scope.register(serveStatic, {
     root,
     index: false,
