@@ -9,6 +9,8 @@ export const CLIP_FILES = {
   ordinary: 'ordinary.mp4',
   /** 1 s of 160 × 90, 12 KB. */
   tiny: 'tiny.mp4',
+  /** 30 s of 160 × 90 at 10 fps, with a key frame every 2 s that earlier frames refer to. */
+  halfMinute: 'half-minute.mp4',
   /** 60 silent minutes of 160 × 90 in 23 KB. Pad it to make it worth compressing. */
   hour: 'hour.mp4',
   sixtyFps: '60-fps.mp4',

@@ -26,11 +26,12 @@ const RECIPES: Record<ClipName, Partial<typeof USUAL>> = {
     audio: '-c:a aac -b:a 120k',
   },
   tiny: TINY,
+  halfMinute: { ...TINY, seconds: 30, fps: 10, video: `${TINY.video} -g 20 -x264-params open-gop=1` },
   hour: { ...TINY, seconds: 3600, fps: 1 / 60, video: '-c:v libx264 -crf 45 -bf 0', audio: '-an' },
   sixtyFps: { fps: 60 },
-  // A second at 30 fps, then 6 fps, as when a recorded screen goes still.
+  // Two seconds at 6 fps, then one at 30, as when a recorded screen starts to scroll.
   variableRate: {
-    filter: `${USUAL.filter},select='lt(t,1)+eq(mod(n,5),4)'`,
+    filter: `${USUAL.filter},select='gte(t,2)+not(mod(n,5))'`,
     video: `${USUAL.video} -bf 0 -fps_mode vfr`,
   },
   rotated: { size: '180x320', filter: `${USUAL.filter},transpose=cclock` },

@@ -2,6 +2,9 @@ import type { Section } from './planSections';
 
 /** A section is not starved below this share of its due. A miss that large needs a smaller picture. */
 const LEAST_SHARE = 0.5;
+/** Nothing can make up for what the last sections overspend, so this share of their bits is held back. */
+const DRIFT_SHARE = 0.06;
+const LAST_SECTIONS_SEC = 30;
 
 const lengthOf = ({ startSec, endSec }: Section): number => endSec - startSec;
 
@@ -22,7 +25,8 @@ export class BitBudget {
   ) {
     this.totalSec = sections.reduce((sum, section) => sum + lengthOf(section), 0);
     this.totalSourceBytes = sections.reduce((sum, section) => sum + section.sourceBytes, 0);
-    this.bitsLeft = this.dueLeft = bitrate * this.totalSec;
+    this.dueLeft = bitrate * this.totalSec;
+    this.bitsLeft = this.dueLeft - bitrate * DRIFT_SHARE * Math.min(this.totalSec, LAST_SECTIONS_SEC);
   }
 
   /** Gives the bitrate for a section that is about to be encoded. */

@@ -37,7 +37,7 @@ export function compress(
         chunkSize: WRITE_BYTES,
       }),
     });
-    const soundPlan = await planSound(recording);
+    const soundPlan = await planSound(recording, encoding.videoBitrate);
     const picture = await addPicture(output, recording);
     const sound = await addSound(output, recording, soundPlan);
     await output.start();

@@ -5,6 +5,8 @@ import type { Recording } from '../../shared/withRecording';
 const BITRATE_PER_CHANNEL = 64_000;
 /** Sound recorded at a nominal 128 kbps measures a little more. */
 const MAX_COPIED_BITRATE = 136_000;
+/** Heavier sound is copied too, if that costs the picture no more than this share of its bitrate. */
+const SPARE_SHARE = 0.03;
 /** At 44.1 kHz the AAC encoder can hang without an error. */
 const SAMPLE_RATE = 48_000;
 /** About 20 seconds. */
@@ -17,12 +19,17 @@ export interface SoundPlan {
 }
 
 /** AAC that is light enough is copied as it is. Anything else is encoded anew. */
-export async function planSound({ sound }: Recording, measuredPackets = Infinity): Promise<SoundPlan> {
+export async function planSound(
+  { sound }: Recording,
+  videoBitrate: number,
+  measuredPackets = Infinity,
+): Promise<SoundPlan> {
   if (!sound) return { bitrate: 0, isCopied: false, options: { discard: true } };
 
   if ((await sound.getCodec()) === 'aac') {
     const { averageBitrate } = await sound.computePacketStats(measuredPackets);
-    if (averageBitrate <= MAX_COPIED_BITRATE) return { bitrate: averageBitrate, isCopied: true, options: {} };
+    const isAffordable = averageBitrate <= MAX_COPIED_BITRATE + videoBitrate * SPARE_SHARE;
+    if (isAffordable) return { bitrate: averageBitrate, isCopied: true, options: {} };
   }
 
   const numberOfChannels = Math.min(2, await sound.getNumberOfChannels());
@@ -34,7 +41,7 @@ export async function planSound({ sound }: Recording, measuredPackets = Infinity
   };
 }
 
-/** The plan as judged from the start of the sound, which is as quick for an hour as for a minute. */
+/** The plan for any target, judged from the sound's start, which is as quick for an hour as for a minute. */
 export function estimateSound(recording: Recording): Promise<SoundPlan> {
-  return planSound(recording, SAMPLED_PACKETS);
+  return planSound(recording, 0, SAMPLED_PACKETS);
 }
