@@ -7,7 +7,7 @@ import type { Glyph } from './icons';
 import { Text } from './Text';
 import { Tinted } from './Tinted';
 
-export interface BadgeProps {
+interface BadgeProps {
   label: string;
   icon: Glyph;
   tone: Tone;

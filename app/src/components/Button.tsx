@@ -37,11 +37,9 @@ export function Button({ label, icon, tone = 'primary', disabled, busy, onPress 
 
 const Pill = styled(Touchable)`
   flex-direction: row;
-  flex-grow: 1;
   align-items: center;
   justify-content: center;
   gap: 8px;
-  max-width: 100%;
   min-height: 54px;
   padding: 8px 14px;
   border-radius: 32px;

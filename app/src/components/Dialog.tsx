@@ -40,7 +40,7 @@ export function Dialog({
   return (
     <Overlay label={title} onClose={onClose}>
       <Panel onAccessibilityEscape={onClose}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={BODY}>
+        <ScrollView style={{ flexGrow: 0 }} alwaysBounceVertical={false} contentContainerStyle={BODY}>
           <Stack $gap={8}>
             <Heading $type="title">{title}</Heading>
             <Text $ink="onSurfaceVariant">{text}</Text>

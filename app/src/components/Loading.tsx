@@ -15,7 +15,6 @@ export function Loading({ label }: { label: string }): ReactNode {
 }
 
 const Centred = styled(Row)`
-  flex-grow: 1;
   justify-content: center;
-  padding: 16px 0;
+  padding: 24px 0;
 `;

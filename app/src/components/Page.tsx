@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN, Fill } from './layout';
@@ -15,16 +15,6 @@ export function Page({ children }: PartProps): ReactNode {
     <SafeFrame ground="ground">
       <Fill role="main">{children}</Fill>
     </SafeFrame>
-  );
-}
-
-export const PAGE_CONTENT = { ...COLUMN, flexGrow: 1, paddingTop: 4, paddingBottom: 12 };
-
-export function PageBody({ children }: PartProps): ReactNode {
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[PAGE_CONTENT, { gap: 12 }]}>
-      {children}
-    </ScrollView>
   );
 }
 

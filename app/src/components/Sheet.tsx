@@ -41,7 +41,12 @@ export function Sheet({ title, tall = false, onClose, children }: SheetProps): R
 
 export function SheetBody({ children }: { children: ReactNode }): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={BODY}>
+    <ScrollView
+      style={{ flexGrow: 0 }}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={BODY}
+    >
       {children}
     </ScrollView>
   );

@@ -3,7 +3,7 @@ import type { TextInputProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
 import { colour } from '../utils/theme/colour';
-import { TYPE } from '../utils/theme/typography';
+import { FONTS, TYPE } from '../utils/theme/typography';
 import { fieldOutline, type Outlined } from './fieldOutline';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
@@ -54,10 +54,13 @@ const Frame = styled.View<Outlined & { $padded: boolean }>`
   ${({ $padded }) => $padded && 'gap: 10px; padding: 0 14px;'}
 `;
 
+// With a set line height, iOS draws a single line of input off centre.
 const LineInput = styled.TextInput`
   ${TYPE.body}
   flex: 1;
+  line-height: normal;
   min-width: 0;
+  min-height: 50px;
   padding: 14px 0;
   color: ${colour('onSurface')};
   outline: 0 solid transparent;
@@ -66,10 +69,12 @@ const LineInput = styled.TextInput`
 const INPUTS = {
   line: LineInput,
   paragraph: styled(LineInput)`
+    ${TYPE.body}
     field-sizing: content;
+    max-height: 10.5rem;
   `,
   number: styled(LineInput)`
-    ${TYPE.heading}
+    font-family: ${FONTS.semiBold};
     text-align: center;
   `,
 };

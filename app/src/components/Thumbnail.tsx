@@ -12,19 +12,21 @@ interface ThumbnailProps {
   uri: string | null;
   durationSec?: number;
   large?: boolean;
+  /** An upright picture is shown whole, since filling the frame would leave only a strip of it. */
+  upright?: boolean;
 }
 
-export function Thumbnail({ uri, durationSec, large = false }: ThumbnailProps): ReactNode {
+export function Thumbnail({ uri, durationSec, large = false, upright = false }: ThumbnailProps): ReactNode {
   const Frame = large ? LargeFrame : SmallFrame;
   return (
     <Frame $tone="tonal">
-      <Icon glyph={Video} size={large ? 40 : 24} />
-      {uri !== null && <Picture aria-hidden source={{ uri }} blurRadius={large ? 24 : 0} />}
-      {uri !== null && large && (
-        <Picture aria-label="Video thumbnail" source={{ uri }} resizeMode="contain" />
+      {uri === null ? (
+        <Icon glyph={Video} size={large ? 40 : 24} />
+      ) : (
+        <Picture aria-label="Video thumbnail" source={{ uri }} resizeMode={upright ? 'contain' : 'cover'} />
       )}
       {durationSec !== undefined && (
-        <Length $tone="inverse" $inset={large ? 12 : 5}>
+        <Length $tone="inverse">
           <Text $type="badge" $ink="onInverseSurface">
             {formatDuration(durationSec)}
           </Text>
@@ -41,14 +43,13 @@ const BaseFrame = styled(Tinted)`
 `;
 
 const SmallFrame = styled(BaseFrame)`
-  width: 88px;
-  height: 60px;
-  border-radius: 14px;
+  width: 80px;
+  height: 52px;
+  border-radius: 12px;
 `;
 
 const LargeFrame = styled(BaseFrame)`
-  width: 100%;
-  aspect-ratio: 2;
+  height: 200px;
   border-radius: 24px;
 `;
 
@@ -58,10 +59,10 @@ const Picture = styled.Image`
   height: 100%;
 `;
 
-const Length = styled(Tinted)<{ $inset: number }>`
+const Length = styled(Tinted)`
   position: absolute;
-  right: ${({ $inset }) => $inset}px;
-  bottom: ${({ $inset }) => $inset}px;
+  right: 4px;
+  bottom: 4px;
   padding: 1px 6px;
-  border-radius: 9px;
+  border-radius: 8px;
 `;

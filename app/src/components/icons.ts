@@ -5,7 +5,6 @@ export { default as Bell } from 'lucide-react-native/icons/bell';
 export { default as Calendar } from 'lucide-react-native/icons/calendar';
 export { default as Check } from 'lucide-react-native/icons/check';
 export { default as ChevronDown } from 'lucide-react-native/icons/chevron-down';
-export { default as ChevronRight } from 'lucide-react-native/icons/chevron-right';
 export { default as CircleAlert } from 'lucide-react-native/icons/circle-alert';
 export { default as CircleCheck } from 'lucide-react-native/icons/circle-check';
 export { default as CircleDashed } from 'lucide-react-native/icons/circle-dashed';
@@ -32,5 +31,4 @@ export { default as TriangleAlert } from 'lucide-react-native/icons/triangle-ale
 export { default as User } from 'lucide-react-native/icons/user';
 export { default as Video } from 'lucide-react-native/icons/video';
 export { default as WandSparkles } from 'lucide-react-native/icons/wand-sparkles';
-export { default as Wifi } from 'lucide-react-native/icons/wifi';
 export { default as X } from 'lucide-react-native/icons/x';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { Remark } from '../../components/Remark';
-import { PageBody } from '../../components/Page';
+import { PageBody } from '../../components/PageBody';
 import type { KeptVideo } from '../../utils/videos/KeptVideo';
 import { useCompressionSetup } from '../../utils/videos/useCompressionSetup';
 import { Footer } from '../shared/Footer';

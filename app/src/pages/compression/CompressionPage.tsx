@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Page, PageBody } from '../../components/Page';
+import { Page } from '../../components/Page';
+import { PageBody } from '../../components/PageBody';
 import { PageHeader } from '../../components/PageHeader';
 import { datedName } from '../../utils/days/dayNames';
 import { useToday } from '../../utils/days/useToday';

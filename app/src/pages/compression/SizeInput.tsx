@@ -3,7 +3,8 @@ import { formatSize, parsePercent, PLATFORM_LIMIT_BYTES } from '@shiftreel/core'
 import type { ReactNode } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 
-import { Fill, Row } from '../../components/layout';
+import { Flexible } from '../../components/Flexible';
+import { Spread } from '../../components/layout';
 import { Figure, Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import type { SizeForm } from '../../utils/videos/SizeForm';
@@ -23,24 +24,23 @@ export function SizeInput({ form, invalid, onChange }: SizeInputProps): ReactNod
   if (form.mode === 'PlatformLimit') {
     return (
       <Line>
-        <Text $ink="onSurfaceVariant">
-          The platform takes videos up to {formatSize(PLATFORM_LIMIT_BYTES)}
-        </Text>
+        <Text>Largest size allowed</Text>
+        <Limit $type="heading">{formatSize(PLATFORM_LIMIT_BYTES)}</Limit>
       </Line>
     );
   }
   const { name, label, unit } = FIELDS[form.mode];
   const type = (text: string): void => onChange({ [name]: text });
   return (
-    <Line $gap={16}>
-      <Fill>
+    <Line $gap={12}>
+      <Flexible width={160}>
         {form.mode === 'Percent' ? (
           <PercentSlider text={form.percent} onChange={type} />
         ) : (
           <Text aria-hidden>{label}</Text>
         )}
-      </Fill>
-      <FieldBox>
+      </Flexible>
+      <Flexible width={96}>
         <TextField
           label={label}
           value={form[name]}
@@ -51,7 +51,7 @@ export function SizeInput({ form, invalid, onChange }: SizeInputProps): ReactNod
           selectTextOnFocus
           after={<Figure $ink="onSurfaceVariant">{unit}</Figure>}
         />
-      </FieldBox>
+      </Flexible>
     </Line>
   );
 }
@@ -80,11 +80,11 @@ function PercentSlider({ text, onChange }: { text: string; onChange: (text: stri
   );
 }
 
-const Line = styled(Row)`
+const Line = styled(Spread)`
   min-height: 52px;
   padding-left: 4px;
 `;
 
-const FieldBox = styled.View`
-  width: 36%;
+const Limit = styled(Figure)`
+  padding-right: 4px;
 `;

@@ -6,7 +6,8 @@ import { Heading } from '../../components/Heading';
 import { IconDisc } from '../../components/IconDisc';
 import { RefreshCw, TriangleAlert } from '../../components/icons';
 import { Stack } from '../../components/layout';
-import { Page, PageBody, PageFooter } from '../../components/Page';
+import { Page, PageFooter } from '../../components/Page';
+import { PageBody } from '../../components/PageBody';
 import { Text } from '../../components/Text';
 
 export function CrashPage({ onRestart }: { onRestart: () => void }): ReactNode {

@@ -1,7 +1,8 @@
 import type { Day } from '@shiftreel/core';
 import type { ReactNode } from 'react';
 
-import { Page, PageBody } from '../../components/Page';
+import { Page } from '../../components/Page';
+import { PageBody } from '../../components/PageBody';
 import { PageHeader } from '../../components/PageHeader';
 import { useProfile } from '../../utils/auth/useProfile';
 import { dayCaption, dayName } from '../../utils/days/dayNames';
@@ -15,6 +16,7 @@ import { ConnectionBanner } from '../shared/ConnectionBanner';
 import { Footer } from '../shared/Footer';
 import { StatusBadge } from '../shared/StatusBadge';
 import { WhileInFront } from '../shared/WhileInFront';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ReportSection } from './ReportSection';
 import { SendControls } from './SendControls';
 import { SubmittedList } from './SubmittedList';
@@ -57,6 +59,7 @@ function Sections({ date, report }: { date: Day; report?: ReportOfDay }): ReactN
       </PageBody>
       <Footer>
         <SendControls day={day} report={report?.open} />
+        <DoubleTapGuard />
       </Footer>
     </WhileInFront>
   );

@@ -20,7 +20,7 @@ export function ReportLines({ lines, projects }: ReportLinesProps): ReactNode {
       {lines.slice(0, LINES_SHOWN).map(({ id, description, projectId, hours }) => (
         <Row key={id} accessible $gap={16}>
           <Fill>
-            <Text numberOfLines={1}>{description || 'No description'}</Text>
+            <Text numberOfLines={2}>{description || 'No description'}</Text>
             <Text $type="detail" numberOfLines={1}>
               {projectName(projectId, projects) ?? 'No project'}
             </Text>

@@ -21,17 +21,14 @@ export function ReportSection({ day, report }: { day: DayFacts; report: ReportOf
   const navigation = useNavigation<Navigator>();
   const { open, error, source, projects } = report;
   const lines = open?.report.lines ?? [];
+  const edit = (): void => navigation.navigate('Report', { date: day.date });
   const hours = totalHours(lines);
   return (
     <Card role="region" aria-label="Report">
       <Spread>
         <Heading>{hours > 0 ? `Report · ${formatHours(hours)}` : 'Report'}</Heading>
         <Overhang>
-          <TextButton
-            label="Edit"
-            fullLabel="Edit report"
-            onPress={() => navigation.navigate('Report', { date: day.date })}
-          />
+          <TextButton label="Edit" fullLabel="Edit report" onPress={edit} />
         </Overhang>
       </Spread>
       {!open && <ReportPending error={error} />}
@@ -39,7 +36,7 @@ export function ReportSection({ day, report }: { day: DayFacts; report: ReportOf
       {open && lines.length > 0 && (
         <>
           <ReportLines lines={lines} projects={projects.byId} />
-          <ReportStanding day={day} open={open} />
+          <ReportStanding day={day} open={open} onEdit={edit} />
         </>
       )}
       {open && <NewCommitsBanner open={open} />}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Check, WandSparkles } from '../../components/icons';
+import { Check, Pencil, WandSparkles } from '../../components/icons';
 import { Remark } from '../../components/Remark';
 import type { DayFacts } from '../../utils/days/DayFacts';
 import { pendingItems } from '../../utils/days/planSend';
@@ -14,10 +14,11 @@ import { useWorkspace } from '../../utils/services/WorkspaceContext';
 interface ReportStandingProps {
   day: DayFacts;
   open: OpenReport;
+  onEdit: () => void;
 }
 
 /** Where the report stands, and the one tap that moves it on. */
-export function ReportStanding({ day, open }: ReportStandingProps): ReactNode {
+export function ReportStanding({ day, open, onEdit }: ReportStandingProps): ReactNode {
   const workspace = useWorkspace();
   const { report, faults } = open;
   const gaps = describeGaps(faults).join(' · ');
@@ -37,7 +38,7 @@ export function ReportStanding({ day, open }: ReportStandingProps): ReactNode {
       return (
         <>
           <Remark kind="lacking" text={gaps || 'Not marked Ready yet'} />
-          <NextStep open={open} />
+          <NextStep open={open} onEdit={onEdit} />
           {pendingItems(day).report && (
             <Banner text="The report goes as it was when you pressed Send, without these changes" />
           )}
@@ -46,12 +47,13 @@ export function ReportStanding({ day, open }: ReportStandingProps): ReactNode {
   }
 }
 
-function NextStep({ open }: { open: OpenReport }): ReactNode {
+function NextStep({ open, onEdit }: Omit<ReportStandingProps, 'day'>): ReactNode {
   if (open.canSuggestHours) {
     return (
       <Button label="Use suggested hours" icon={WandSparkles} tone="tonal" onPress={open.suggestAndFinish} />
     );
   }
-  if (open.faults.length > 0) return null;
+  if (open.faults.length > 0)
+    return <Button label="Finish report" icon={Pencil} tone="tonal" onPress={onEdit} />;
   return <Button label="Mark ready" icon={Check} tone="tonal" onPress={() => open.editor.markReady()} />;
 }

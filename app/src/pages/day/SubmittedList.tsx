@@ -1,6 +1,7 @@
 import { formatSize, type SubmittedItem } from '@shiftreel/core';
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
+import { useStore } from 'zustand';
 
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
@@ -11,10 +12,12 @@ import { Figure, Text } from '../../components/Text';
 import { useProfile } from '../../utils/auth/useProfile';
 import { formatMoment } from '../../utils/days/formatTime';
 import type { Submitted } from '../../utils/days/useSubmitted';
+import { useServices } from '../../utils/services/ServicesContext';
 import { ITEM_ICONS } from '../shared/itemIcons';
 
 export function SubmittedList({ items, knownAt, error }: Submitted): ReactNode {
   const { hasManager } = useProfile();
+  const isStale = useStore(useServices().device.connection) === 'none' || error !== null;
   return (
     <Stack role="region" aria-label="Already submitted" $gap={8}>
       <SectionHeading>Already submitted</SectionHeading>
@@ -25,9 +28,9 @@ export function SubmittedList({ items, knownAt, error }: Submitted): ReactNode {
           ))}
         </Card>
       )}
-      {knownAt === null && <Note>{error ? 'Not known until the server can be reached' : 'Checking…'}</Note>}
+      {knownAt === null && <Note>{isStale ? 'Not known until the server can be reached' : 'Checking…'}</Note>}
       {knownAt !== null && items.length === 0 && <Note>Nothing yet for this date</Note>}
-      {knownAt !== null && error && <Note>Showing last known · {formatMoment(knownAt)}</Note>}
+      {knownAt !== null && isStale && <Note>Showing last known · {formatMoment(knownAt)}</Note>}
       {items.length > 0 && !hasManager && (
         <Banner
           title="Nobody has been told yet"

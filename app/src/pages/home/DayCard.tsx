@@ -2,7 +2,8 @@ import { type Day, formatDay } from '@shiftreel/core';
 import { memo, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 
-import { Spread, Stack } from '../../components/layout';
+import { Flexible } from '../../components/Flexible';
+import { COLUMN_WIDTH, Spread, Stack } from '../../components/layout';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -26,16 +27,16 @@ export const DayCard = memo(function DayCard({ date, heading, onOpen }: DayCardP
       <Frame role="button" onPress={() => onOpen(date)} $fill="surface">
         <Spread>
           <Text $type="heading">{formatDay(date, 'short')}</Text>
-          <StatusBadge status={status} />
+          <StatusBadge status={status} quietTone="neutral" />
         </Spread>
         <Spread>
-          <Half $whole={isUnderWay(job)}>
+          <Flexible width={isUnderWay(job) ? COLUMN_WIDTH : 120}>
             {job ? <JobLine job={job} /> : <ItemLine item="Video" text={video} />}
-          </Half>
+          </Flexible>
           {report !== null && (
-            <Half>
+            <Flexible width={120}>
               <ItemLine item="Report" text={report} />
-            </Half>
+            </Flexible>
           )}
         </Spread>
       </Frame>
@@ -51,10 +52,4 @@ const Frame = styled(Touchable)`
   gap: 10px;
   padding: 14px 16px 16px;
   border-radius: 22px;
-`;
-
-const Half = styled.View<{ $whole?: boolean }>`
-  flex-grow: 1;
-  min-width: ${({ $whole }) => ($whole ? 100 : 48)}%;
-  max-width: 100%;
 `;

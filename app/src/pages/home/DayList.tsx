@@ -7,12 +7,13 @@ import { EmptyState } from '../../components/EmptyState';
 import { Video } from '../../components/icons';
 import { Stack } from '../../components/layout';
 import { Loading } from '../../components/Loading';
-import { PAGE_CONTENT } from '../../components/Page';
+import { PAGE_CONTENT } from '../../components/PageBody';
 import { periodHeadings } from '../../utils/days/dayNames';
 import { useHistory } from '../../utils/days/useHistory';
 import { useWorkspace } from '../../utils/services/WorkspaceContext';
 import { ConnectionBanner } from '../shared/ConnectionBanner';
 import { DayCard } from './DayCard';
+import { HeldVideoBanner } from './HeldVideoBanner';
 import { TodayCard } from './TodayCard';
 
 export function DayList({ today, onOpen }: { today: Day; onOpen: (date: Day) => void }): ReactNode {
@@ -35,6 +36,7 @@ export function DayList({ today, onOpen }: { today: Day; onOpen: (date: Day) => 
       ListHeaderComponent={
         <Stack>
           <ConnectionBanner error={error} />
+          <HeldVideoBanner />
           <TodayCard date={today} onOpen={onOpen} />
         </Stack>
       }

@@ -2,10 +2,11 @@ import type { Day } from '@shiftreel/core';
 import { type ReactNode, useCallback, useState } from 'react';
 
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Heading } from '../../components/Heading';
 import { IconButton } from '../../components/IconButton';
 import { Calendar, FolderOpen, User, Video } from '../../components/icons';
-import { COLUMN, Fill, Row, Spread } from '../../components/layout';
+import { COLUMN, Fill, Row } from '../../components/layout';
 import { Page } from '../../components/Page';
 import { useToday } from '../../utils/days/useToday';
 import type { PageProps } from '../../utils/navigation/Routes';
@@ -41,10 +42,10 @@ export function HomePage({ navigation }: PageProps<'Home'>): ReactNode {
       </Row>
       <DayList today={today} onOpen={openDay} />
       <Footer>
-        <Spread>
+        <ButtonRow>
           <Button label="Other date" icon={Calendar} tone="tonal" onPress={() => setSheet('date')} />
           <Button label="Pick video" icon={Video} onPress={pick} />
-        </Spread>
+        </ButtonRow>
       </Footer>
       {sheet === 'profile' && <ProfileMenu onClose={() => setSheet(null)} />}
       {sheet === 'date' && <OtherDateSheet today={today} onChoose={openDay} onClose={() => setSheet(null)} />}

@@ -38,7 +38,7 @@ export function LineList({ open: { report, editor }, source, projects }: LineLis
           editor={editor}
         />
       ))}
-      <Spread $gap={0}>
+      <Spread $gap={0} style={{ marginHorizontal: -6 }}>
         {report.lines.length < MAX_REPORT_LINES ? (
           <TextButton
             label="Add manual line"

@@ -40,7 +40,7 @@ export function ProjectPicker({ chosenId, onChoose, onClose }: ProjectPickerProp
       <Top>
         <TextField
           label="Search projects"
-          placeholder="Search by name or code"
+          placeholder="Name or code"
           value={search}
           onChangeText={setSearch}
           autoCorrect={false}

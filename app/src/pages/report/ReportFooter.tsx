@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Check, WandSparkles } from '../../components/icons';
 import { Overhang, Spread } from '../../components/layout';
 import { Remark } from '../../components/Remark';
@@ -42,10 +43,10 @@ export function ReportFooter({ open, onDone }: { open: OpenReport; onDone: () =>
           </Overhang>
         )}
       </Sum>
-      <Spread>
+      <ButtonRow>
         <Button label="Save draft" tone="tonal" onPress={saveDraft} />
         <Button label="Ready" icon={Check} disabled={faults.length > 0} onPress={markReady} />
-      </Spread>
+      </ButtonRow>
     </Footer>
   );
 }

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { TriangleAlert } from '../../components/icons';
-import { Page, PageBody } from '../../components/Page';
+import { Page } from '../../components/Page';
+import { PageBody } from '../../components/PageBody';
 import { PageHeader } from '../../components/PageHeader';
 import { dayName } from '../../utils/days/dayNames';
 import { useToday } from '../../utils/days/useToday';
@@ -12,6 +13,7 @@ import { ConnectionBanner } from '../shared/ConnectionBanner';
 import { NewCommitsBanner } from '../shared/NewCommitsBanner';
 import { ReportPending } from '../shared/ReportPending';
 import { counted } from '../shared/wording';
+import { CorrectionBanner } from './CorrectionBanner';
 import { LineList } from './LineList';
 import { ReportFooter } from './ReportFooter';
 
@@ -43,6 +45,7 @@ export function ReportPage({ navigation, route }: PageProps<'Report'>): ReactNod
         ) : (
           <ReportPending error={error} />
         )}
+        <CorrectionBanner date={date} />
       </PageBody>
       {open && <ReportFooter open={open} onDone={leave} />}
     </Page>

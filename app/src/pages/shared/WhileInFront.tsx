@@ -6,8 +6,8 @@ export function WhileInFront({ children }: { children: ReactNode }): ReactNode {
   return <Held isCovered={!useIsFocused()}>{children}</Held>;
 }
 
-const Held = memo(
-  function Held({ children }: { isCovered: boolean; children: ReactNode }): ReactNode {
+const Held = memo<{ isCovered: boolean; children: ReactNode }>(
+  function Held({ children }): ReactNode {
     return children;
   },
   (_, next) => next.isCovered,

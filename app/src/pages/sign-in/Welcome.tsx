@@ -24,7 +24,7 @@ export function Welcome(): ReactNode {
             Shiftreel
           </Heading>
           <Text $type="lead" $ink="onSurfaceVariant">
-            Your day&apos;s video and hours, sent in one go.
+            Your day&apos;s video and hours, sent&nbsp;in&nbsp;one&nbsp;go.
           </Text>
         </Stack>
       </Stack>

@@ -22,6 +22,12 @@ export function reportState({ reportEnabled, report, intent, submissions }: DayF
   return lastSubmitted(submissions, 'Report') ? 'sent' : 'none';
 }
 
+export function hasUnsentCorrection(day: DayFacts): boolean {
+  return (
+    lastSubmitted(day.submissions, 'Report') !== undefined && !['sent', 'working'].includes(reportState(day))
+  );
+}
+
 export function dayStatus(day: DayFacts): DayStatus {
   const items = [
     { state: videoState(day), on: day.switches.sendVideo, went: lastSubmitted(day.submissions, 'Video') },

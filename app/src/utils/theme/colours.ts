@@ -2,7 +2,8 @@ import { argbFromHex, Hct, hexFromArgb, TonalPalette } from '@material/material-
 
 export type Scheme = 'light' | 'dark';
 
-type PaletteName = 'primary' | 'soft' | 'secondary' | 'neutral' | 'variant' | 'error' | 'warning' | 'success';
+type PaletteName =
+  'primary' | 'soft' | 'secondary' | 'neutral' | 'variant' | 'error' | 'softError' | 'warning' | 'success';
 
 /** Each role is a tone of a palette, in light and in dark. Contrast depends on tone alone, so it holds for any hue. */
 const ROLES = {
@@ -24,7 +25,7 @@ const ROLES = {
   onInverseSurface: ['neutral', 96, 15],
   error: ['error', 40, 80],
   onError: ['error', 100, 15],
-  errorContainer: ['error', 92, 22],
+  errorContainer: ['softError', 92, 24],
   onErrorContainer: ['error', 20, 90],
   warningContainer: ['warning', 92, 26],
   onWarningContainer: ['warning', 20, 90],
@@ -47,6 +48,7 @@ function palettesFrom(seed: string): Record<PaletteName, TonalPalette> {
     neutral: tinted(4),
     variant: tinted(7),
     error: TonalPalette.fromHueAndChroma(25, 64),
+    softError: TonalPalette.fromHueAndChroma(25, 30),
     warning: TonalPalette.fromHueAndChroma(80, 30),
     success: TonalPalette.fromHueAndChroma(145, 26),
   };

@@ -5,6 +5,7 @@ export const TONES = {
   primary: { fill: 'primary', ink: 'onPrimary' },
   highlight: { fill: 'primaryContainer', ink: 'onPrimaryContainer' },
   tonal: { fill: 'secondaryContainer', ink: 'onSecondaryContainer' },
+  plain: { fill: 'surface', ink: 'onSurface' },
   neutral: { fill: 'surfaceHigh', ink: 'onSurface' },
   inverse: { fill: 'inverseSurface', ink: 'onInverseSurface' },
   success: { fill: 'successContainer', ink: 'onSuccessContainer' },

@@ -1,0 +1,21 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Banner } from '../../components/Banner';
+import { Video } from '../../components/icons';
+import type { Navigator } from '../../utils/navigation/Routes';
+import { useHeldVideo } from '../../utils/videos/useHeldVideo';
+
+/** Leads back to a video whose setup was open when the app was closed. */
+export function HeldVideoBanner(): ReactNode {
+  const navigation = useNavigation<Navigator>();
+  const date = useHeldVideo()?.date;
+  if (!useIsFocused() || !date) return null;
+  return (
+    <Banner
+      icon={Video}
+      text="A video is waiting for its size"
+      action={{ label: 'Resume', onPress: () => navigation.navigate('Compression', { date }) }}
+    />
+  );
+}
