@@ -8,19 +8,22 @@ export const handles = phoneState(() => ({ open: 0, largestRead: 0 }));
 class FileSystemFileHandle {
   offset = 0;
 
-  constructor(private readonly bytes: Buffer) {
+  constructor(private readonly uri: string) {
+    readFile(uri);
     handles.open += 1;
   }
 
   readBytes(length: number) {
-    const read = new Uint8Array(this.bytes.subarray(this.offset, this.offset + length));
+    const read = new Uint8Array(readFile(this.uri).bytes.subarray(this.offset, this.offset + length));
     handles.largestRead = Math.max(handles.largestRead, read.length);
     this.offset += read.length;
     return read;
   }
 
   writeBytes(bytes: Uint8Array) {
-    this.bytes.set(bytes, this.offset);
+    const file = readFile(this.uri);
+    if (this.offset < file.bytes.length) file.bytes.set(bytes, this.offset);
+    else writeFile(this.uri, { bytes: Buffer.concat([file.bytes, bytes]) });
     this.offset += bytes.length;
   }
 
@@ -42,14 +45,13 @@ class FileSystemFile {
     return disk.files.get(this.uri)?.bytes.length ?? null;
   }
 
-  open(mode: string) {
-    if (isAndroid && mode !== 'r' && !this.exists) this.write(new Uint8Array());
-    return new FileSystemFileHandle(readFile(this.uri).bytes);
+  create() {
+    writeFile(vacant(this), { bytes: Buffer.alloc(0) });
   }
 
-  write(bytes: Uint8Array, { append = false } = {}) {
-    const kept = append && this.exists ? [readFile(this.uri).bytes] : [];
-    writeFile(this.uri, { bytes: Buffer.concat([...kept, bytes]) });
+  open(mode: string) {
+    if (isAndroid && mode !== 'r' && !this.exists) this.create();
+    return new FileSystemFileHandle(this.uri);
   }
 
   delete() {
@@ -94,11 +96,6 @@ class FileSystemDirectory {
   create({ idempotent = false } = {}) {
     if (this.exists && !idempotent) throw new Error(`${this.uri} already exists`);
     disk.folders.add(this.uri);
-  }
-
-  delete() {
-    for (const { uri } of this.listAsRecords()) disk.files.delete(uri);
-    disk.folders.delete(this.uri);
   }
 
   listAsRecords() {

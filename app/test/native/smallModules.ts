@@ -3,7 +3,6 @@ import { createHash, randomUUID } from 'node:crypto';
 import { isAndroid } from './lifecycle';
 import { phoneState, processState } from './state';
 
-export const API_URL = 'https://reports.example.com';
 const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 1;
 
 export const keychain = phoneState(() => ({ locked: false, items: new Map() }));
@@ -18,7 +17,7 @@ export function runWakeTasks() {
 }
 
 export const smallModules = {
-  ExponentConstants: { manifest: { scheme: 'shiftreel', extra: { apiUrl: `${API_URL}/` } } },
+  ExponentConstants: { manifest: { scheme: 'shiftreel', extra: { apiUrl: 'https://reports.example.com/' } } },
   ExpoCrypto: {
     randomUUID,
     digestStringAsync: async (_algorithm, text, { encoding }) =>

@@ -32,7 +32,7 @@ export class PhoneVideoPicker implements VideoPicker {
   private receive(share: string): void {
     void ShareIntentModule?.clearShareIntent(getShareExtensionKey());
     const { files, text } = parseShareIntent(share, {});
-    const uris = files?.map(({ path }) => takeFromExtension(path)) ?? contentUrisIn(text ?? '');
+    const uris = files?.[0] ? [takeFromExtension(files[0].path)] : contentUrisIn(text ?? '');
     const [first, ...others] = uris.map(offerVideo);
     if (first) this.shares.post([first, ...others]);
   }
@@ -43,11 +43,11 @@ function contentUrisIn(text: string): string[] {
   return text.split('\n').filter((line) => line.startsWith('content://'));
 }
 
-/** The iOS extension leaves its copy and a thumbnail in a folder that nothing else cleans. */
+/** The iOS extension leaves its copy of the one video, and a thumbnail, in a folder that nothing else cleans. */
 function takeFromExtension(uri: string): string {
   const video = new File(uri);
   const folder = video.parentDirectory;
   video.moveSync(scratchFile());
-  for (const entry of folder.list()) if (entry.name.endsWith('.jpg')) entry.delete();
+  for (const entry of folder.list()) if (entry instanceof File && !entry.name.startsWith('.')) entry.delete();
   return video.uri;
 }

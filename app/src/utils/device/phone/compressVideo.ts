@@ -33,6 +33,8 @@ export async function compressVideo(
 }
 
 export function removePartialVideos(workFolder: Directory): void {
+  // The system may have purged the whole folder.
+  if (!workFolder.exists) return;
   for (const entry of workFolder.list()) if (entry.name.endsWith('.mp4')) entry.delete();
 }
 

@@ -1,8 +1,10 @@
 import { MB } from '@shiftreel/core';
 import { type File, FileMode } from 'expo-file-system';
 
+import { withOpenFile } from '../../videos/withOpenFile';
 import type { RangeRequest } from '../Transport';
 import { ownFile, scratchFile } from './folders';
+import { phoneFiles } from './phoneFiles';
 import type { Delay } from './System';
 import { throwAsFault } from './throwAsFault';
 import { unlessAborted } from './unlessAborted';
@@ -27,15 +29,14 @@ export async function copyRange(request: RangeRequest, delay: Delay): Promise<Fi
 }
 
 async function cut({ file, range, signal }: RangeRequest, part: File, delay: Delay): Promise<void> {
-  const source = ownFile(file).open(FileMode.ReadOnly);
-  try {
-    source.offset = range.start;
+  part.create();
+  // Not `File.write`, whose appending crashes iOS on a full disk.
+  const target = part.open(FileMode.WriteOnly);
+  await withOpenFile(phoneFiles, file, async (source) => {
     for (let offset = range.start; offset < range.end; offset += PIECE_BYTES) {
-      part.write(source.readBytes(Math.min(PIECE_BYTES, range.end - offset)), { append: true });
+      target.writeBytes(await source.read(offset, Math.min(PIECE_BYTES, range.end - offset)));
       // Reading and writing block, so taps get a turn between pieces.
       await unlessAborted(delay(0), signal);
     }
-  } finally {
-    source.close();
-  }
+  }).finally(() => target.close());
 }

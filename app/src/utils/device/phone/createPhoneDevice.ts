@@ -11,7 +11,7 @@ import { watchConnection } from '../shared/watchConnection';
 import { watchOnScreen } from '../shared/watchOnScreen';
 import { createAndroidSystem } from './android/createAndroidSystem';
 import { createPhoneBackground } from './createPhoneBackground';
-import { firstFrame } from './firstFrame';
+import { earlyFrame } from './earlyFrame';
 import { ownFile, prepareFolders } from './folders';
 import { createIosSystem } from './ios/createIosSystem';
 import { watchNotificationTaps } from './notifications';
@@ -63,7 +63,7 @@ export function createPhoneDevice(): Device {
     encoder: {
       ...system.encoder,
       probe: (file) => probeVideo(file, system),
-      thumbnail: async (video, image) => (await firstFrame(video)).move(ownFile(image), { overwrite: true }),
+      thumbnail: async (video, image) => (await earlyFrame(video)).move(ownFile(image), { overwrite: true }),
     },
     transport: { ...system.transport, put: (request) => putRange(request, system.delay) },
     background: createPhoneBackground(system, onScreen, actions.listen),

@@ -14,6 +14,6 @@ export const scratchFile = (): File => new File(scratchFolder, randomId());
 
 export function prepareFolders(): void {
   videoFolder.create({ idempotent: true });
-  if (scratchFolder.exists) scratchFolder.delete();
-  scratchFolder.create();
+  scratchFolder.create({ idempotent: true });
+  for (const leftover of scratchFolder.list()) leftover.delete();
 }

@@ -25,7 +25,7 @@ async function schedule(reminders: Reminder[]): Promise<void> {
   await cancelAllScheduledNotificationsAsync();
   for (const { date, at, title, text } of reminders) {
     await scheduleNotificationAsync({
-      content: { title, body: text, data: { date } },
+      content: { title, body: text, sound: true, data: { date } },
       trigger: { type: SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
     });
   }

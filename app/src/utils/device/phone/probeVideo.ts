@@ -6,7 +6,7 @@ import type { VideoFacts } from '../Encoder';
 import type { FileName, OpenFile } from '../Files';
 import { codecName } from '../shared/codecName';
 import { withRecording } from '../shared/withRecording';
-import { firstFrame } from './firstFrame';
+import { earlyFrame } from './earlyFrame';
 import { ownFile } from './folders';
 import { phoneFiles } from './phoneFiles';
 import type { System } from './System';
@@ -49,7 +49,7 @@ function readContainer(file: OpenFile): Promise<Container> {
 
 async function canDecode(name: FileName): Promise<boolean> {
   // The failure is the answer: neither system says why it has no frame.
-  const frame = await firstFrame(name).catch(() => null);
+  const frame = await earlyFrame(name).catch(() => null);
   frame?.delete();
   return frame !== null;
 }

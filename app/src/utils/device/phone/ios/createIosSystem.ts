@@ -8,6 +8,7 @@ import { compressVideo, removePartialVideos } from '../compressVideo';
 import type { Delay, System } from '../System';
 import { deferSuspension } from './deferSuspension';
 import { notifyWhileAway } from './notifyWhileAway';
+import { watchUnseenStep } from './watchUnseenStep';
 import { withScreenOn } from './withScreenOn';
 
 const delay: Delay = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
@@ -16,10 +17,8 @@ export function createIosSystem(onScreen: Watchable<boolean>): System {
   const temporaryFolder = new Directory(Paths.document.parentDirectory, 'tmp');
   removePartialVideos(temporaryFolder);
 
-  let activity: Activity | null = null;
-  const unseen = createStore<Activity | null>(() => null);
-  const updateUnseen = (): void => unseen.setState(onScreen.getState() ? null : activity, true);
-  onScreen.subscribe(updateUnseen);
+  const activity = createStore<Activity | null>(() => null);
+  const unseen = watchUnseenStep(activity, onScreen);
   notifyWhileAway(unseen);
   deferSuspension(unseen);
 
@@ -34,10 +33,7 @@ export function createIosSystem(onScreen: Watchable<boolean>): System {
     // Each wake in the background doubles the wait before the next transfer may start.
     transport: { spanBytes: Infinity, runBySystem: true },
     delay,
-    show(next) {
-      activity = next;
-      updateUnseen();
-    },
+    show: (next) => activity.setState(next, true),
     canHoldForWifi: false,
     wallpaperColour: createStore<string | null>(() => null),
   };

@@ -4,7 +4,7 @@ import type { Activity } from '../../Background';
 import type { Watchable } from '../../Watchable';
 
 /**
- * Asks iOS for half a minute more whenever work moves while the app is away: time to hand over a transfer after
+ * Asks iOS for half a minute more at each step taken while the app is away: time to hand over a transfer after
  * the user has left, or to send once the transfer's end has woken the app.
  */
 export function deferSuspension(unseen: Watchable<Activity | null>): void {

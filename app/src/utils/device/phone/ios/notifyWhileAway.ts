@@ -23,14 +23,9 @@ export function notifyWhileAway(unseen: Watchable<Activity | null>): void {
     },
   ]);
   const notify = oneAtATime(replaceNotification);
+  // The last launch may have left one.
   void notify(null);
-  unseen.subscribe((activity, previous) => {
-    if (stepOf(activity) !== stepOf(previous)) void notify(activity);
-  });
-}
-
-function stepOf(activity: Activity | null): string | null {
-  return activity && [activity.date, activity.stage, activity.needsUser].join();
+  unseen.subscribe((activity) => void notify(activity));
 }
 
 async function replaceNotification(activity: Activity | null): Promise<void> {

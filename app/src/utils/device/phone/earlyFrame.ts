@@ -5,7 +5,8 @@ import type { FileName } from '../Files';
 import { ownFile } from './folders';
 
 /** An upright JPEG in the cache, for the caller to move or delete. */
-export async function firstFrame(video: FileName): Promise<File> {
-  const { uri } = await getThumbnailAsync(ownFile(video).uri, { quality: 0.6 });
+export async function earlyFrame(video: FileName): Promise<File> {
+  // iOS insists on the exact moment, and an edited video may have no picture at zero.
+  const { uri } = await getThumbnailAsync(ownFile(video).uri, { time: 1000, quality: 0.6 });
   return new File(uri);
 }
