@@ -70,6 +70,7 @@ export class Upload {
     if (!this.knowsOffset) {
       const committed = await this.task.uploads.position(stage.session.url, this.task.signal);
       if (hasMoved(committed)) return committed;
+      await this.confirm(committed, stage.output);
     }
     this.knowsOffset = false;
     if (stage.uploadedOffset < stage.output.bytes) {
