@@ -21,10 +21,15 @@ export function localDay(instant: Date | number | string = Date.now()): Day {
   return moment(instant).format(DAY_FORMAT);
 }
 
+// Building a format costs far more than using it.
+const formatsByZone = new Map<string, Intl.DateTimeFormat>();
+
 /** The day that `instant` falls on in an IANA time zone. Throws a RangeError for an unknown zone. */
 export function dayIn(timeZone: string, instant: Date | number = Date.now()): Day {
   // Swedish writes dates as ISO 8601 does.
-  return new Date(instant).toLocaleDateString('sv-SE', { timeZone });
+  const format = formatsByZone.get(timeZone) ?? new Intl.DateTimeFormat('sv-SE', { timeZone });
+  formatsByZone.set(timeZone, format);
+  return format.format(instant);
 }
 
 export function isFutureDay(day: Day, today: Day): boolean {
