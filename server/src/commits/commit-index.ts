@@ -5,16 +5,17 @@ import { DataSource } from 'typeorm';
 import type { IndexedCommit } from './distinct-commits.ts';
 import type { LoggedCommit } from './git/git-log.ts';
 
-const FIELDS = ['email', 'sha', 'tree', 'parent', 'author', 'subject', 'authoredAt', 'committedAt'] as const;
-
 // Sorted, so that two servers that index the same commits cannot deadlock.
 const INSERT = `
-  INSERT INTO commits (email, sha, tree, parent, author, subject, authored_at, committed_at, repo_id)
-  SELECT *, $9 FROM unnest(
-    $1::text[], $2::text[], $3::text[], $4::text[], $5::text[], $6::text[], $7::timestamptz[], $8::timestamptz[]
-  ) AS batch (email, sha)
-  ORDER BY email, sha
+  INSERT INTO commits (repo_id, email, sha, tree, parent, author, subject, authored_at, committed_at)
+  SELECT $1, email, sha, tree, parent, author, subject, to_timestamp(authored), to_timestamp(committed)
+  FROM unnest($2::text[], $3::text[], $4::text[], $5::text[], $6::text[], $7::text[], $8::int8[], $9::int8[])
+    AS batch (email, sha, tree, parent, author, subject, authored, committed)
+  ORDER BY email COLLATE "C", authored, sha
   ON CONFLICT DO NOTHING`;
+
+const TEXTS = ['sha', 'tree', 'parent', 'author', 'subject'] as const;
+const DATES = ['authoredAt', 'committedAt'] as const;
 
 // From the day's earliest start on Earth to its latest end.
 const SELECT_AROUND_DAY = `
@@ -32,8 +33,13 @@ export class CommitIndex {
 
   /** Can be repeated: a commit that is there already is left alone. */
   async add(repoId: string, commits: readonly LoggedCommit[]): Promise<void> {
-    const rows = commits.flatMap((commit) => commit.emails.map((email) => ({ ...commit, email })));
-    await this.database.query(INSERT, [...FIELDS.map((field) => rows.map((row) => row[field])), repoId]);
+    const rows = commits.flatMap((commit) => commit.emails.map((email) => ({ email, commit })));
+    await this.database.query(INSERT, [
+      repoId,
+      rows.map(({ email }) => email),
+      ...TEXTS.map((field) => rows.map(({ commit }) => commit[field])),
+      ...DATES.map((field) => rows.map(({ commit }) => commit[field].getTime() / 1000)),
+    ]);
   }
 
   /** By author date, then by commit date. */

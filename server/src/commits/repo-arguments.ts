@@ -1,5 +1,4 @@
-import { resolve } from 'node:path';
-
+import { parsePath } from '../admin/parse-path.ts';
 import { InputError } from '../errors/input-error.ts';
 import { isPath } from './git/git-address.ts';
 
@@ -22,5 +21,5 @@ export function readRepoAddress(text: string): string {
   if (address === '' || /^-|\p{Cc}/u.test(address)) {
     throw new InputError('URL must be a path or an address, like https://git.example.com/shop.git.');
   }
-  return isPath(address) ? resolve(address) : address;
+  return isPath(address) ? parsePath(address) : address;
 }

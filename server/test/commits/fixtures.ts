@@ -1,7 +1,11 @@
+import { join } from 'node:path';
+
 import { afterAll, afterEach, onTestFinished } from 'vitest';
 
+import { startGitHost } from '../../../test/support/gitHost.ts';
 import { GitRepository, type NewCommit } from '../../../test/support/gitRepository.ts';
 import { startServer } from '../../../test/support/startServer.ts';
+import { RepoService } from '../../src/commits/repo.service.ts';
 
 export const DAY = '2026-06-10';
 export const DEVELOPER = 'developer@example.com';
@@ -39,7 +43,19 @@ export async function startCommitServer() {
     return repository;
   }
 
-  return { server, developer, list, addRepo, messages: async (options?) => (await list(options)).messages };
+  async function hostRepo(name, commits) {
+    const repository = createRepository(commits);
+    const host = await startGitHost(repository, 'bot:s3cret');
+    onTestFinished(host.stop);
+    await server.admin('repos', 'add', name, host.url);
+    return { repository, host };
+  }
+
+  const stored = (name: string) => server.app.get(RepoService).get(name);
+  const mirrorOf = async (name: string) => join(server.dataDir, 'mirrors', (await stored(name)).id);
+  const messages = async (options?) => (await list(options)).messages;
+
+  return { server, developer, list, addRepo, hostRepo, stored, mirrorOf, messages };
 }
 
 export function createRepository(commits: NewCommit[] = []) {

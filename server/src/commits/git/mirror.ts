@@ -1,11 +1,14 @@
-import { mkdir, rm } from 'node:fs/promises';
+import { mkdir, readdir, rm } from 'node:fs/promises';
 import { devNull } from 'node:os';
+import { join } from 'node:path';
 
 import { hideCredentials, isLocal } from './git-address.ts';
 import { LOG_OPTIONS, type LoggedCommit, parseLog } from './git-log.ts';
 import { type GitOptions, runGit, streamGit } from './run-git.ts';
 
-const COMMITS_PER_BATCH = 2000;
+const COMMITS_PER_BATCH = 500;
+// Each fetch leaves a pack of three or four files.
+const UNTIDY_PACK_FILES = 200;
 const TIDY_LIMIT_MS = 30 * 60_000;
 
 const COMMITS_ONLY = ['-c', 'remote.source.promisor=true', '-c', 'remote.source.partialCloneFilter=tree:0'];
@@ -42,8 +45,9 @@ export class Mirror {
 
   /** Creates the mirror or brings it up to date, and gives its branches' tips, sorted. */
   async fetch(address: string, objectFormat: 'sha1' | 'sha256'): Promise<string[]> {
-    await mkdir(this.folder, { recursive: true });
-    await this.run(['init', '--quiet', '--bare', '--template=', `--object-format=${objectFormat}`]);
+    const isNew = (await mkdir(this.folder, { recursive: true })) !== undefined;
+    if (isNew)
+      await this.run(['init', '--quiet', '--bare', '--template=', `--object-format=${objectFormat}`]);
     const args = [
       `--git-dir=${this.folder}`,
       ...COMMITS_ONLY,
@@ -69,6 +73,7 @@ export class Mirror {
 
   /** Repacks once many fetches have piled up. Git does that silently, so it is no part of `fetch`. */
   async tidy(): Promise<void> {
+    if ((await readdir(join(this.folder, 'objects/pack'))).length < UNTIDY_PACK_FILES) return;
     const args = [...COMMITS_ONLY, '-c', 'gc.autoDetach=false', 'gc', '--auto'];
     await this.run(args, { silenceLimitMs: TIDY_LIMIT_MS });
   }
