@@ -5,7 +5,7 @@ export { SessionService } from './auth/sessions/session.service.ts';
 export { type Sms, SmsSender } from './auth/sms/sms-sender.ts';
 export { createServer } from './create-server.ts';
 export { type Html, html } from './html/html.ts';
-export { renderPage, sendPage } from './html/page.ts';
+export { sendPage } from './html/page.ts';
 export { createLog } from './logging/create-log.ts';
 export { type Mail, MailSender } from './mail/mail-sender.ts';
 export { Project } from './projects/project.entity.ts';

@@ -15,8 +15,6 @@ async function queryOnce(connectionString: string, sql: string, values?: unknown
   }
 }
 
-export type TestDatabase = Awaited<ReturnType<typeof createDatabase>>;
-
 /** An empty database on the PostgreSQL of `DATABASE_URL`, by default the local one. */
 export async function createDatabase() {
   const name = `shiftreel_test_${randomBytes(6).toString('hex')}`;

@@ -15,7 +15,7 @@ export interface Page {
   wide?: boolean;
 }
 
-export function renderPage({ title, body, styles = '', wide = false }: Page): string {
+function renderPage({ title, body, styles = '', wide = false }: Page): string {
   return html`<!doctype html>
     <html lang="en">
       <head>

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** What names a person's messenger account, in the one spelling under which it is stored. */
-export interface Account {
+interface Account {
   kind: 'email' | 'phone' | 'provider';
   name: string;
 }

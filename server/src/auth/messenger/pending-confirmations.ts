@@ -16,7 +16,7 @@ const COOKIE_SECONDS = 30 * 60;
 
 const cookieSchema = signInRequestSchema.extend({ state: z.string(), verifier: z.string() });
 
-export type PendingConfirmation = SignInRequest & Confirmation;
+type PendingConfirmation = SignInRequest & Confirmation;
 
 /** Remembers a visit to the messenger in a cookie, so that only the browser that began it can finish it. */
 @Injectable()
