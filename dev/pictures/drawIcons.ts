@@ -3,6 +3,8 @@ import { fileURLToPath } from 'node:url';
 
 import { chromium } from '@playwright/test';
 
+import { chromiumPath } from '../../test/browser/support/chromiumPath.ts';
+
 const TEAL = '#006a60';
 const assetPath = (name: string): string =>
   fileURLToPath(new URL(`../../app/assets/${name}`, import.meta.url));
@@ -26,7 +28,7 @@ const ICONS: Record<string, Icon> = {
 };
 
 const markSvg = readFileSync(assetPath('mark.svg'), 'utf8');
-const browser = await chromium.launch({ executablePath: '/usr/bin/chromium' });
+const browser = await chromium.launch({ executablePath: chromiumPath() });
 
 for (const [name, { pixels, mark, ground = 'none', corners = '0' }] of Object.entries(ICONS)) {
   const page = await browser.newPage({ viewport: { width: pixels, height: pixels } });
