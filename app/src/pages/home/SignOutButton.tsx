@@ -1,34 +1,35 @@
 import { type ReactNode, useState } from 'react';
 
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { LogOut } from '../../components/icons';
+import { LogOut, TriangleAlert } from '../../components/icons';
+import { Stack } from '../../components/layout';
 import { useUnsentDays } from '../../utils/days/useUnsentDays';
 import { useServices } from '../../utils/services/ServicesContext';
 import { counted } from '../shared/wording';
 
+/** With unsent work, the first tap only warns. */
 export function SignOutButton(): ReactNode {
   const { auth } = useServices();
   const unsentDays = useUnsentDays().length;
-  const [isAsking, setIsAsking] = useState(false);
-  const signOut = (): void => void auth.signOut();
+  const [wasTapped, setWasTapped] = useState(false);
+  const isWarning = wasTapped && unsentDays > 0;
   return (
-    <>
-      <Button
-        label="Sign out"
-        icon={LogOut}
-        tone="tonal"
-        onPress={unsentDays > 0 ? () => setIsAsking(true) : signOut}
-      />
-      {isAsking && (
-        <Dialog
-          title="Sign out with unsent work?"
-          text={`You have unsent work on ${counted(unsentDays, 'day')}. It stays on this device and carries on when you sign in again.`}
-          confirm={{ label: 'Sign out anyway', onPress: signOut }}
-          closeLabel="Stay signed in"
-          onClose={() => setIsAsking(false)}
+    <Stack $gap={8}>
+      {isWarning && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          title={`You have unsent work on ${counted(unsentDays, 'day')}`}
+          text="It stays on this device and carries on when you sign in again"
         />
       )}
-    </>
+      <Button
+        label={isWarning ? 'Sign out anyway' : 'Sign out'}
+        icon={LogOut}
+        tone="tonal"
+        onPress={unsentDays > 0 && !wasTapped ? () => setWasTapped(true) : () => void auth.signOut()}
+      />
+    </Stack>
   );
 }
