@@ -11,9 +11,11 @@ import { submissionMail } from './mail/submission-mail.ts';
 import { DELIVER, Outbox } from './outbox.ts';
 import { WatchLinkService } from './watch/watch-link.service.ts';
 
-/** Mails what the outbox owes, one recipient to a job, so that none holds up another. */
+/** Mails what the outbox owes. */
 @Injectable()
 export class Courier implements OnModuleInit {
+  private readonly busyRecipients = new Set<string>();
+
   constructor(
     private readonly queue: Queue,
     private readonly outbox: Outbox,
@@ -25,20 +27,33 @@ export class Courier implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.queue.handle(DELIVER, ({ deliveryId }) => this.attempt(deliveryId));
+    this.queue.handle(DELIVER, ({ recipient }, { signal }) => this.deliverTo(recipient, signal));
     this.queue.schedule('wake-overdue-deliveries', '* * * * *', () => this.outbox.wakeOverdue());
   }
 
-  private async attempt(deliveryId: string): Promise<void> {
-    const delivery = await this.outbox.lease(deliveryId);
-    if (!delivery) return;
+  /** A recipient takes one worker at most, so an address whose mails hang holds up no other. */
+  private async deliverTo(recipient: string, shutdown: AbortSignal): Promise<void> {
+    if (this.busyRecipients.has(recipient)) return this.outbox.wakeSoon(recipient);
+    this.busyRecipients.add(recipient);
+    try {
+      while (!shutdown.aborted) {
+        const delivery = await this.outbox.leaseNext(recipient);
+        if (!delivery) return;
+        await this.attempt(delivery);
+      }
+    } finally {
+      this.busyRecipients.delete(recipient);
+    }
+  }
+
+  private async attempt(delivery: Delivery): Promise<void> {
     if (!delivery.isToCurrentManager) {
       return delivery.mailedAt ? this.outbox.withdraw(delivery) : this.forwarder.readdress(delivery);
     }
     try {
       await this.mail.send(await this.compose(delivery));
     } catch (err) {
-      this.log.warn({ err, deliveryId }, 'Could not mail a manager, and will try again');
+      this.log.warn({ err, deliveryId: delivery.id }, 'Could not mail a manager, and will try again');
       return this.outbox.retryLater(delivery, err);
     }
     await this.outbox.markMailed(delivery);

@@ -16,7 +16,7 @@ const ADDRESS_TO_MANAGERS = `
   INSERT INTO deliveries (submission_id, recipient)
   SELECT id, unnest(managers) FROM ready ORDER BY id
   ON CONFLICT DO NOTHING
-  RETURNING id`;
+  RETURNING recipient`;
 
 const USERS_WITH_A_NEW_MANAGER = `
   SELECT id FROM users
@@ -47,8 +47,8 @@ export class Forwarder implements OnModuleInit {
 
   private async forward(userId: string): Promise<void> {
     await this.database.transaction(async (transaction) => {
-      const deliveries = await transaction.query<{ id: string }[]>(ADDRESS_TO_MANAGERS, [userId]);
-      for (const { id } of deliveries) await this.outbox.wake(id, { transaction });
+      const deliveries = await transaction.query<{ recipient: string }[]>(ADDRESS_TO_MANAGERS, [userId]);
+      for (const { recipient } of deliveries) await this.outbox.wake(recipient, { transaction });
     });
   }
 

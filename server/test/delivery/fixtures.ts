@@ -8,6 +8,6 @@ export const linkIn = (mail: ReceivedMail) => /\S+\/watch\/\S+/.exec(mail.text)[
 export function allMailed(server: TestServer) {
   const unfinished = `
     SELECT FROM deliveries WHERE due_at IS NOT NULL UNION
-    SELECT FROM graphile_worker.jobs WHERE task_identifier IN ('forward-submissions', 'deliver')`;
+    SELECT FROM graphile_worker.jobs WHERE task_identifier = 'forward-submissions'`;
   return waitFor('every mail to go', async () => (await server.query(unfinished)).length === 0);
 }

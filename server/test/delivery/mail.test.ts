@@ -1,8 +1,9 @@
 import { addDays, dayIn, formatDay } from '@shiftreel/core';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 
 import { waitFor } from '../../../test/support/waitFor.ts';
 import { retryDelayMs } from '../../src/delivery/retry-delay.ts';
+import { MailSender } from '../../src/mail/mail-sender.ts';
 import { MONDAY, reportOf, send, startWithProjects, uploadVideo } from '../submissions/fixtures.ts';
 import { allMailed, linkIn } from './fixtures.ts';
 
@@ -59,7 +60,7 @@ describe("the manager's mail", () => {
     const [late, correction] = [await mailFor(8), await mailFor(6)];
 
     expect(late.subject).toMatch(/^\[Late\] Employee \d+: report \(8 h\)/);
-    expect(late.text).toContain('Late. Sent 3 days after the day it covers.');
+    expect(late.text).toContain('Late. Sent 3 days after that day.');
     expect(correction.subject).toMatch(/^\[Correction\] Employee \d+: report \(6 h\)/);
     expect(correction.text).toContain('Correction. Revision 2 replaces the earlier report.');
   });
@@ -131,6 +132,24 @@ describe('delivery', () => {
     expect(inbox.mailsTo('first@example.com')).toHaveLength(1);
     expect(inbox.mailsTo('second@example.com')).toHaveLength(1);
     expect((await server.admin('check')).stdout).toContain('Deliveries: none is failing');
+  });
+
+  it('passes an address whose mails hang, and later sends those in order', async () => {
+    const sender = server.app.get(MailSender);
+    const sendMail = sender.send.bind(sender);
+    vi.spyOn(sender, 'send').mockImplementation(async (mail) => {
+      if (mail.to === 'slow@example.com')
+        await waitFor('the other mail', () => inbox.mailsTo('quick@example.com')[0]);
+      await sendMail(mail);
+    });
+    const client = await server.signIn({ managers: ['slow@example.com'] });
+    for (const hours of [1, 2, 3, 4, 5]) await send(client, MONDAY, { report: reportOf({ hours }) });
+
+    await send(await server.signIn({ managers: ['quick@example.com'] }), MONDAY, { report: reportOf({}) });
+
+    await allMailed(server);
+    const totals = inbox.mailsTo('slow@example.com').map(({ text }) => /Total: (\d)/.exec(text)[1]);
+    expect(totals).toEqual(['1', '2', '3', '4', '5']);
   });
 
   it('waits until the sender has a manager', async () => {

@@ -73,7 +73,7 @@ function lateNotice({ submission, report }: Briefing): Notice | null {
   if (daysLate < 1 || onlyCorrects) return null;
   return {
     label: 'Late',
-    detail: `Sent ${countOf(daysLate, 'day')} after the day it covers.`,
+    detail: `Sent ${countOf(daysLate, 'day')} after that day.`,
     tone: 'warning',
   };
 }
