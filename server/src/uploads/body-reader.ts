@@ -26,7 +26,6 @@ export class BodyReader {
     body.pause().on('data', this.gather);
     // A broken connection is no fault here: the body just ends early.
     finished(body, this.end);
-    this.flow();
   }
 
   get done(): boolean {
@@ -35,23 +34,20 @@ export class BodyReader {
 
   /** Gives a full batch, or else whatever has arrived at the body's end or after `waitMs`. */
   async take(waitMs: number): Promise<Buffer[]> {
-    if (!this.ended && this.batchBytes < BATCH_BYTES) await this.waitForBatch(waitMs);
+    // A broken stream would drop what it has buffered if it flowed. `end` asks it for that instead.
+    if (!this.body.destroyed) this.body.resume();
+    if (!this.ended) await this.waitForBatch(waitMs);
+    this.body.pause();
     if (this.position > this.span.end) throw bodyTooLong();
     const { batch } = this;
     this.batch = [];
     this.batchBytes = 0;
-    this.flow();
     return batch;
   }
 
   /** Lets the rest flow away unread, since most clients look at a reply only once they have sent everything. */
   close(): void {
     this.body.off('data', this.gather).resume();
-  }
-
-  /** A broken stream would drop what it has buffered if it flowed. `end` asks it for that instead. */
-  private flow(): void {
-    if (!this.body.destroyed) this.body.resume();
   }
 
   private readonly gather = (chunk: Buffer): void => {

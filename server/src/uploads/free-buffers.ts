@@ -5,9 +5,10 @@ nowhere.close();
 
 /**
  * Frees buffers at once, by transferring them to a closed port; they are empty afterwards. Left to the garbage
- * collector, an upload's socket buffers force a full collection every 64 MB, which costs more than the upload.
+ * collector, an upload's socket buffers set off full collections, which cost more than the upload itself.
  */
 export function freeBuffers(buffers: readonly Buffer[]): void {
+  // A slice may share its memory with buffers that are still in use.
   const owners = buffers.filter(({ buffer, length }) => length === buffer.byteLength);
   nowhere.postMessage(
     null,

@@ -12,8 +12,14 @@ const ABANDONED_AFTER_SEC = 120;
  * the least to lose therefore makes way once it has lain idle, so that nobody is locked out until it expires.
  */
 export async function makeRoomForUpload(transaction: EntityManager, ownerId: string): Promise<void> {
-  await transaction.findOne(User, { where: { id: ownerId }, lock: { mode: 'for_no_key_update' } });
+  // One user's requests take turns here.
+  await transaction.findOne(User, {
+    select: { id: true },
+    where: { id: ownerId },
+    lock: { mode: 'for_no_key_update' },
+  });
   const open = await transaction.find(Upload, {
+    select: { id: true, lastUsedAt: true },
     where: { ownerId, state: 'open' },
     order: { storedBytes: 'ASC', lastUsedAt: 'ASC' },
   });

@@ -1,4 +1,4 @@
-import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
 
 /** open → finished → sent, or open → rejected. All but a sent upload are discarded in the end. */
 type UploadState = 'open' | 'rejected' | 'finished' | 'sent' | 'discarded';
@@ -16,7 +16,7 @@ export interface VideoDetails {
 /** An upload session and, once it is finished, the video file. */
 @Entity('uploads')
 export class Upload {
-  @PrimaryGeneratedColumn('uuid')
+  @PrimaryColumn('uuid')
   id!: string;
 
   @Column('uuid')

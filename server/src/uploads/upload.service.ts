@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { PLATFORM_LIMIT_BYTES } from '@shiftreel/core';
@@ -32,11 +34,12 @@ export class UploadService {
 
   async create(ownerId: string, sizeBytes: number): Promise<string> {
     if (sizeBytes > PLATFORM_LIMIT_BYTES) throw tooLarge();
+    const id = randomUUID();
     const storeKey = await this.store.create();
     try {
-      const { id } = await this.uploads.manager.transaction(async (transaction) => {
+      await this.uploads.manager.transaction(async (transaction) => {
         await makeRoomForUpload(transaction, ownerId);
-        return transaction.save(this.uploads.create({ ownerId, sizeBytes, storeKey }));
+        await transaction.insert(Upload, { id, ownerId, sizeBytes, storeKey });
       });
       return id;
     } catch (error) {

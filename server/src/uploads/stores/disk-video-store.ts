@@ -3,9 +3,11 @@ import { type FileHandle, mkdir, open, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 
-import type { Span } from '@shiftreel/core';
+import { KB, type Span } from '@shiftreel/core';
 
 import { StoreFullError, VideoMissingError, VideoStore, type VideoWriter } from './video-store.ts';
+
+const READ_BYTES = 512 * KB;
 
 /** One file per video, in one directory. */
 export class DiskVideoStore extends VideoStore {
@@ -34,7 +36,7 @@ export class DiskVideoStore extends VideoStore {
 
   async read(key: string, { start, end }: Span): Promise<Readable> {
     const file = await open(this.pathOf(key)).catch(rethrowAsStoreError);
-    return file.createReadStream({ start, end: end - 1 });
+    return file.createReadStream({ start, end: end - 1, highWaterMark: READ_BYTES });
   }
 
   remove(key: string): Promise<void> {
