@@ -7,7 +7,7 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { waitFor } from '../../../test/support/waitFor.ts';
 import { CommitIndex } from '../../src/commits/commit-index.ts';
 import { RepoSyncService } from '../../src/commits/repo-sync.service.ts';
-import { startCommitServer, work } from './fixtures.ts';
+import { createRepository, startCommitServer, work } from './fixtures.ts';
 
 const { server, list, messages, addRepo, hostRepo, stored, mirrorOf } = await startCommitServer();
 
@@ -40,6 +40,15 @@ describe('indexing', () => {
     const [sha] = shop.commit([work('First')]);
     expect(sha).toHaveLength(64);
     expect((await list()).commits).toMatchObject([{ sha }]);
+  });
+
+  it('reads what a shallow clone has', async () => {
+    const shop = createRepository([work('Cut off'), work('Kept', '11:00')]);
+    shop.git(['clone', '--depth=1', '--no-local', '.', 'shallow']);
+    await server.admin('repos', 'add', 'shop', join(shop.path, 'shallow'));
+    shop.commit([work('Pulled', '12:00')]);
+    shop.git(['-C', 'shallow', 'pull']);
+    expect(await list()).toMatchObject({ messages: ['Kept', 'Pulled'], stale: undefined });
   });
 
   it('runs on a schedule, and reads only what is new', async () => {

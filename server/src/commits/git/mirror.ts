@@ -24,7 +24,8 @@ const hashesIn = (output: string): string[] => [...new Set(output.match(/^[\da-f
 function runWithSource(address: string, args: string[], signal: AbortSignal): Promise<string> {
   return runGit(['--config-env=remote.source.url=SOURCE_ADDRESS', ...args], {
     signal,
-    env: { SOURCE_ADDRESS: address },
+    // With a shallow source, git's fetches of missing objects would start each other without end.
+    env: { SOURCE_ADDRESS: address, GIT_NO_LAZY_FETCH: '1' },
     redact: (text) => hideCredentials(address, text),
   });
 }
