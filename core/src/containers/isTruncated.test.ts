@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { CLIP_FILES, clipBytes, type ClipName, paddedClip } from '../../../test/clips/clips.ts';
 import { bufferFile } from '../../../test/support/bufferFile.ts';
-import { box, damagedClips, fragments } from '../../../test/support/mp4Boxes.ts';
+import { box, damagedFiles, fragments } from '../../../test/support/mp4Boxes.ts';
 import { MB } from '../sizes.ts';
 import { isTruncated } from './isTruncated.ts';
 
@@ -64,12 +64,15 @@ test.each([
 
 test('any damaged file gets an answer within its bounds, in few reads and no write', () =>
   fc.assert(
-    fc.asyncProperty(damagedClips('tiny', 'fragmented', 'gpsMatroska'), async (damaged) => {
-      const file = bufferFile(damaged);
-      await isTruncated(file);
+    fc.asyncProperty(
+      damagedFiles(...['tiny', 'fragmented', 'gpsMatroska'].map(clipBytes)),
+      async (damaged) => {
+        const file = bufferFile(damaged);
+        await isTruncated(file);
 
-      expect(file.usage.reads).toBeLessThan(30);
-      expect(file.usage.writtenBytes).toBe(0);
-    }),
+        expect(file.usage.reads).toBeLessThan(30);
+        expect(file.usage.writtenBytes).toBe(0);
+      },
+    ),
     { numRuns: 500 },
   ));

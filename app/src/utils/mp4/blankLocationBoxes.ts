@@ -2,6 +2,7 @@ import { bigEndian, type Box, boxesIn, bytesOf, latin1, readStart, skip, type Sp
 
 import type { OpenFile } from '../device/Files';
 import { blank } from './blank';
+import { blankLocationTrack } from './blankLocationTrack';
 import { namesLocation } from './namesLocation';
 
 const PARENTS = ['moov', 'trak', 'udta'];
@@ -16,6 +17,7 @@ const VALUE_TYPE_AND_LOCALE_BYTES = 8;
 export async function blankLocationBoxes(file: OpenFile, boxes: AsyncIterable<Box>): Promise<void> {
   for await (const box of boxes) {
     if (PARENTS.includes(box.type)) await blankLocationBoxes(file, boxesIn(file, box.body));
+    else if (box.type === 'mdia') await blankLocationTrack(file, box);
     else if (box.type === 'meta') await blankLocationItems(file, box);
     else if (await holdsLocation(file, box)) await turnIntoPadding(file, box);
   }

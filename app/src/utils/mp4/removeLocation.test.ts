@@ -5,13 +5,31 @@ import { expect, test } from 'vitest';
 import { CLIP_POSITION, clipBytes, holdsPosition } from '../../../../test/clips/clips';
 import { bufferFile } from '../../../../test/support/bufferFile';
 import { mediaDigest } from '../../../../test/support/inspectVideo';
-import { box, damagedClips, fragments } from '../../../../test/support/mp4Boxes';
+import { box, damagedFiles, fragments } from '../../../../test/support/mp4Boxes';
 import { removeLocation } from './removeLocation';
 
 const LOCATED = ['gpsXyz', 'gpsLoci', 'gpsKeyed', 'gpsMatroska'] as const;
 
 const position = box('udta', box('©xyz', '\0\x12\x15\xc7', CLIP_POSITION));
 const value = (text: string) => box('data', '\0\0\0\x01\0\0\0\0', text);
+
+const table = (type: string, ...numbers: number[]) =>
+  box(type, Buffer.from(Uint32Array.of(0, ...numbers).buffer).swap32());
+
+/** Two samples of a log, a frame, one more sample and another frame. */
+const withTrack = (description: Buffer) =>
+  Buffer.concat([
+    box('mdat', 'ab', 'cde', 'FRAME', 'fghi', 'FRAME'),
+    ['stbl', 'minf', 'mdia', 'trak', 'moov'].reduce(
+      (content, type) => box(type, content),
+      Buffer.concat([
+        box('stsd', Buffer.alloc(8), description),
+        table('stsc', 2, ...[1, 2, 1], ...[2, 1, 1]),
+        table('stsz', 0, 3, ...[2, 3, 4]),
+        table('stco', 2, ...[8, 18]),
+      ]),
+    ),
+  ]);
 
 async function cleaned(...parts: Buffer[]) {
   const file = bufferFile(Buffer.concat(parts));
@@ -70,6 +88,24 @@ test.each(Object.entries(HIDING_PLACES))('a position %s is removed', async (_, o
   expect(holdsPosition((await cleaned(original)).bytes)).toBe(false);
 });
 
+test.each([
+  ['GoPro’s sensor log is blanked', box('gpmd'), '\0\0\0\0\0FRAME\0\0\0\0FRAME'],
+  [
+    'Apple’s timed location is blanked',
+    box('mebx', 'com.apple.quicktime.location.ISO6709'),
+    '\0\0\0\0\0FRAME\0\0\0\0FRAME',
+  ],
+  [
+    'Apple’s orientation is kept',
+    box('mebx', 'com.apple.quicktime.video-orientation'),
+    'abcdeFRAMEfghiFRAME',
+  ],
+])('a track of %s, with no harm to the frames around it', async (_, description, media) => {
+  const { bytes } = await cleaned(withTrack(description));
+
+  expect(bytes.toString('latin1', 8, 8 + media.length)).toBe(media);
+});
+
 test('an hour of one fragment per frame takes a few reads of bounded size', async () => {
   const { bytes, usage } = await cleaned(box('moov', position), fragments(108_000, 100), position);
 
@@ -80,7 +116,7 @@ test('an hour of one fragment per frame takes a few reads of bounded size', asyn
 
 test('any damaged file is handled within its bounds, in few reads, and a second run changes nothing', () =>
   fc.assert(
-    fc.asyncProperty(damagedClips(...LOCATED), async (damaged) => {
+    fc.asyncProperty(damagedFiles(...LOCATED.map(clipBytes), withTrack(box('gpmd'))), async (damaged) => {
       const once = await cleaned(damaged);
       const twice = await cleaned(once.bytes);
 
@@ -90,13 +126,13 @@ test('any damaged file is handled within its bounds, in few reads, and a second 
     { numRuns: 1000 },
   ));
 
-test('damage inside the index never leads to a write outside it', () => {
+test('without a sensor log, damage inside the index never leads to a write outside it', () => {
   const clip = clipBytes('gpsKeyed');
   const media = clip.subarray(0, clip.lastIndexOf('moov') - 4);
   const withIndexFirst = (damaged: Buffer) => [box('moov', damaged.subarray(media.length + 8)), media];
 
   return fc.assert(
-    fc.asyncProperty(damagedClips('gpsKeyed'), async (damaged) => {
+    fc.asyncProperty(damagedFiles(clip), async (damaged) => {
       const { bytes } = await cleaned(...withIndexFirst(damaged));
 
       expect(bytes.subarray(-media.length).equals(media)).toBe(true);
