@@ -26,6 +26,8 @@ export class BrowserFiles implements Files {
 
   async copyIn(name: FileName, original: File): Promise<void> {
     this.originals.set(name, original);
+    // Unless asked to keep it, a browser may clear a site's storage when the disk runs low.
+    void navigator.storage.persist();
     try {
       await this.create(name, (writer) => writer.write(original));
     } finally {
@@ -80,6 +82,9 @@ export class BrowserFiles implements Files {
 
   async remove(name: FileName): Promise<void> {
     await (await folder()).removeEntry(name).catch(nullIfMissing);
+    const uri = this.imageUris.get(name);
+    if (uri) URL.revokeObjectURL(uri);
+    this.imageUris.delete(name);
   }
 
   async freeBytes(): Promise<number> {

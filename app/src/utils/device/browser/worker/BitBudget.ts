@@ -2,9 +2,9 @@ import type { Section } from './planSections';
 
 /** A section is not starved below this share of its due. A miss that large needs a smaller picture. */
 const LEAST_SHARE = 0.5;
-/** Nothing can make up for what the last sections overspend, so this share of their bits is held back. */
+/** Nothing can make up for what the last section overspends, so this share of its bits is held back. */
 const DRIFT_SHARE = 0.06;
-const LAST_SECTIONS_SEC = 30;
+const LAST_SECTION_SEC = 10;
 
 const lengthOf = ({ startSec, endSec }: Section): number => endSec - startSec;
 
@@ -26,7 +26,7 @@ export class BitBudget {
     this.totalSec = sections.reduce((sum, section) => sum + lengthOf(section), 0);
     this.totalSourceBytes = sections.reduce((sum, section) => sum + section.sourceBytes, 0);
     this.dueLeft = bitrate * this.totalSec;
-    this.bitsLeft = this.dueLeft - bitrate * DRIFT_SHARE * Math.min(this.totalSec, LAST_SECTIONS_SEC);
+    this.bitsLeft = this.dueLeft - bitrate * DRIFT_SHARE * Math.min(this.totalSec, LAST_SECTION_SEC);
   }
 
   /** Gives the bitrate for a section that is about to be encoded. */
