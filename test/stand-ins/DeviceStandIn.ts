@@ -33,6 +33,7 @@ export class DeviceStandIn {
   nextPick: () => Promise<OfferedVideo | null> = async () => this.recording();
   readonly shown: (Activity | null)[] = [];
   reminders: Reminder[] = [];
+  readonly alerts: Omit<Reminder, 'at'>[] = [];
 
   process = new Process();
   codes = new Inbox<string>();
@@ -48,7 +49,7 @@ export class DeviceStandIn {
 
   offer(write: (name: string) => unknown): OfferedVideo {
     const copyTo = async (name: string) => ({ stored: this.write(() => write(name)) });
-    return { bytes: null, copyTo };
+    return { copyTo };
   }
 
   /** Kills the last launch and gives the device of a new one. */
@@ -87,6 +88,7 @@ export class DeviceStandIn {
       },
       reminders: process.own({
         allow: async () => true,
+        showNow: async (alert) => void this.alerts.push(alert),
         replaceAll: async (all) => void (this.reminders = all),
       }),
       connection: this.connection,

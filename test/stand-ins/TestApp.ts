@@ -1,3 +1,5 @@
+import { setMaxListeners } from 'node:events';
+
 import { localDay, PLATFORM_LIMIT_CHOICE, type SizeChoice } from '@shiftreel/core';
 
 import type { Backend } from '../../app/src/utils/api/Backend.ts';
@@ -13,6 +15,9 @@ import { createServices, type Services } from '../../app/src/utils/services/crea
 import { BackendStandIn } from './BackendStandIn.ts';
 import { DeviceStandIn } from './DeviceStandIn.ts';
 import { type Clock, VirtualClock } from './VirtualClock.ts';
+
+// A session's signal has a dozen listeners, which Node takes for a leak.
+setMaxListeners(20);
 
 export const HALF_SIZE: SizeChoice = { mode: 'Percent', modeValue: 50 };
 export const AS_IT_IS = PLATFORM_LIMIT_CHOICE;

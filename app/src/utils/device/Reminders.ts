@@ -11,5 +11,6 @@ export interface Reminder {
 export interface Reminders {
   /** Asks if it must. False when notifications are denied. */
   allow: () => Promise<boolean>;
+  showNow: (reminder: Omit<Reminder, 'at'>) => Promise<void>;
   replaceAll: (reminders: Reminder[]) => Promise<void>;
 }

@@ -5,7 +5,6 @@ export type PickerSource = 'gallery' | 'files';
 
 /** A video that the user picked or shared. It is still theirs, and is never changed or deleted. */
 export interface OfferedVideo {
-  bytes: number | null;
   /** Resolves as soon as `name` can be probed. `stored` resolves once the copy would outlive a restart. */
   copyTo: (name: FileName) => Promise<{ stored: Promise<void> }>;
 }

@@ -5,6 +5,7 @@ import type { Backend } from '../api/Backend';
 import { createQueryClient } from '../api/createQueryClient';
 import { ProfileStore } from '../auth/ProfileStore';
 import { DayBook } from '../days/DayBook';
+import { forgetOlderPages } from '../days/history';
 import type { Device } from '../device/Device';
 import { JobRunner } from '../jobs/JobRunner';
 import { Outbox } from '../jobs/Outbox';
@@ -28,6 +29,7 @@ export async function openWorkspace(
 ): Promise<Workspace> {
   const records = await loadUserRecords(saver, session.userId, signal);
   const queries = createQueryClient(records.cache, signal);
+  forgetOlderPages(queries);
   const profile = new ProfileStore(records.profile, session, platform);
   const preferences = new PreferenceStore(records.preferences);
   const days = new DayBook(records.switches, records.submissions);

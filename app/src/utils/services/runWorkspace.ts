@@ -1,4 +1,5 @@
 import { onAbort } from '../async/onAbort';
+import { alertWhileAway } from '../days/alertWhileAway';
 import { remindOfUnsentDays } from '../days/remindOfUnsentDays';
 import type { Device } from '../device/Device';
 import type { Workspace } from './Workspace';
@@ -19,5 +20,6 @@ export function runWorkspace(device: Device, workspace: Workspace, signal: Abort
   );
   workspace.profile.refreshQuietly();
   remindOfUnsentDays(device, workspace, signal);
+  alertWhileAway(device, workspace, signal);
   return workspace.runner.run(signal);
 }

@@ -8,7 +8,6 @@ const VIDEO_TYPES = 'video/*,.mkv';
 
 export function createPicker(files: BrowserFiles, worker: VideoWorker): VideoPicker {
   const offer = (file: File): OfferedVideo => ({
-    bytes: file.size,
     copyTo: (name) => Promise.resolve({ stored: files.copyIn(name, file) }),
   });
 

@@ -9,7 +9,6 @@ export function offerVideo(uri: string): OfferedVideo {
   const video = new File(uri);
   const isOriginal = uri.startsWith('content:');
   return {
-    bytes: isOriginal ? video.size : null,
     async copyTo(name) {
       await (isOriginal ? video.copy(ownFile(name)) : video.move(ownFile(name))).catch(throwAsFault);
       return { stored: Promise.resolve() };

@@ -1,6 +1,7 @@
 import {
   AndroidImportance,
   cancelAllScheduledNotificationsAsync,
+  type NotificationTriggerInput,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
@@ -15,18 +16,33 @@ const CHANNEL = 'reminders';
 
 export const phoneReminders: Reminders = {
   allow: allowNotifications,
+  async showNow(reminder) {
+    await prepareChannel();
+    await notify(reminder, { channelId: CHANNEL });
+  },
   replaceAll: oneAtATime(schedule),
 };
 
 async function schedule(reminders: Reminder[]): Promise<void> {
-  if (Platform.OS === 'android') {
-    await setNotificationChannelAsync(CHANNEL, { name: 'Reminders', importance: AndroidImportance.DEFAULT });
-  }
+  await prepareChannel();
   await cancelAllScheduledNotificationsAsync();
-  for (const { date, at, title, text } of reminders) {
-    await scheduleNotificationAsync({
-      content: { title, body: text, sound: true, data: { date } },
-      trigger: { type: SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+  for (const reminder of reminders) {
+    await notify(reminder, {
+      type: SchedulableTriggerInputTypes.DATE,
+      date: reminder.at,
+      channelId: CHANNEL,
     });
   }
+}
+
+async function prepareChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await setNotificationChannelAsync(CHANNEL, { name: 'Reminders', importance: AndroidImportance.DEFAULT });
+}
+
+async function notify(
+  { date, title, text }: Omit<Reminder, 'at'>,
+  trigger: NotificationTriggerInput,
+): Promise<void> {
+  await scheduleNotificationAsync({ content: { title, body: text, sound: true, data: { date } }, trigger });
 }
