@@ -23,7 +23,7 @@ async function run(): Promise<boolean> {
     [
       {
         name: 'server',
-        command: `exec nodemon --exec "node ${process.execArgv.join(' ')}" server.ts`,
+        command: `exec nodemon --no-update-notifier --exec "node ${process.execArgv.join(' ')}" server.ts`,
         env: { DATABASE_URL: databaseUrl, PUBLIC_URL: publicUrl, HOST: '127.0.0.1', PORT: serverPort },
       },
       {

@@ -47,8 +47,9 @@ export class Mirror {
   /** Creates the mirror or brings it up to date, and gives its branches' tips, sorted. */
   async fetch(address: string, objectFormat: 'sha1' | 'sha256'): Promise<string[]> {
     const isNew = (await mkdir(this.folder, { recursive: true })) !== undefined;
-    if (isNew)
+    if (isNew) {
       await this.run(['init', '--quiet', '--bare', '--template=', `--object-format=${objectFormat}`]);
+    }
     const args = [
       `--git-dir=${this.folder}`,
       ...COMMITS_ONLY,
