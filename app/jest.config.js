@@ -1,18 +1,31 @@
 const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const SCRIPTS = '\\.[jt]sx?$';
 const ESM_ONLY = '@material|lucide-react-native';
 const LARGE_AND_COMPILED = '/react-native/Libraries/Renderer/implementations/|/expo/virtual/streams';
-const [, babel] = transform[SCRIPTS];
+
+/** Babel would take twice as long as the tests themselves. All that they need of its preset is EXPO_OS. */
+function swc(platform, parser) {
+  const optimizer = { simplify: false, globals: { envs: { EXPO_OS: JSON.stringify(platform) } } };
+  const options = { optimizer, useDefineForClassFields: false, react: { runtime: 'automatic' } };
+  return [
+    '@swc/jest',
+    { jsc: { parser, target: 'es2022', transform: options }, swcrc: false, inputSourceMap: false },
+  ];
+}
 
 function project(platform) {
-  const compile = ['babel-jest', { ...babel, caller: { ...babel.caller, platform } }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/*.test.{ts,tsx}', `<rootDir>/test/${platform}/*.test.{ts,tsx}`],
     setupFilesAfterEnv: ['<rootDir>/test/native/install.ts'],
-    transform: { [SCRIPTS]: compile, '\\.mjs$': compile },
+    transform: {
+      // It names a variable `module`, which SWC leaves to clash with CommonJS's own.
+      '/expo-notifications/build/TopicSubscriptionModule\\.js$': transform['\\.[jt]sx?$'],
+      '\\.ts$': swc(platform, { syntax: 'typescript' }),
+      '\\.tsx$': swc(platform, { syntax: 'typescript', tsx: true }),
+      '\\.m?js$': swc(platform, { syntax: 'flow', jsx: true, enums: true, components: true }),
+    },
     transformIgnorePatterns: [
       ...transformIgnorePatterns.map((rule) => rule.replace('(?!(', `(?!(${ESM_ONLY}|`)),
       LARGE_AND_COMPILED,
@@ -23,4 +36,4 @@ function project(platform) {
 }
 
 // The first test of a file also waits for whatever React Native compiles on first use.
-module.exports = { projects: ['android', 'ios'].map(project), maxWorkers: '100%', testTimeout: 180_000 };
+module.exports = { projects: ['android', 'ios'].map(project), maxWorkers: 2, testTimeout: 180_000 };

@@ -3,9 +3,9 @@ import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AbortController, AbortSignal } from 'abort-controller';
-import { AppRegistry, AppState, Linking, NativeModules } from 'react-native';
+import { AppState, Linking, NativeModules } from 'react-native';
 
-import { service, Shiftreel } from './androidModule';
+import { service as mockService, Shiftreel } from './androidModule';
 import { Compressor as mockCompressor, ExpoVideoThumbnails } from './compressor';
 import { FileSystem } from './fileSystem';
 import { appStateEvents, isAndroid } from './lifecycle';
@@ -18,6 +18,12 @@ import { smallModules } from './smallModules';
 import { resetPhone } from './state';
 import { transfers } from './uploadTask';
 
+jest.mock('react-native/Libraries/ReactNative/AppRegistry', () => ({
+  AppRegistry: {
+    registerComponent() {},
+    registerHeadlessTask: (name, task) => mockService.tasks.set(name, task),
+  },
+}));
 jest.mock('react-native-nitro-modules', () => ({
   NitroModules: { createHybridObject: () => mockCompressor },
 }));
@@ -55,9 +61,6 @@ Object.assign(NativeModules, datePickerModules);
 Object.assign(NativeModules.RNCNetInfo, RNCNetInfo);
 AppState.addEventListener = appStateEvents.addListener;
 Linking.addEventListener = linkingEvents.addListener;
-jest
-  .spyOn(AppRegistry, 'registerHeadlessTask')
-  .mockImplementation((name, task) => service.tasks.set(name, task));
 // React Native's AbortController is this package, which can do less than Node's.
 Object.assign(globalThis, { AbortController, AbortSignal, XMLHttpRequest });
 
