@@ -35,6 +35,16 @@ test('acceptance check 4, background progress: a suspended app uploads in one tr
   expect(shown()).toEqual([]);
 });
 
+test('an upload that ends while the app is suspended, with no Send waiting, says so', async () => {
+  await app.addVideo(video);
+  await app.reach('Uploading');
+  minimize();
+  await app.reach('Uploaded');
+  await passUntil(() => scheduler.suspended);
+
+  expect(shown()).toMatchObject([{ title: 'Your video is ready to send' }]);
+});
+
 test.each([
   'Error Domain=AVFoundationErrorDomain Code=-11847 "Operation Interrupted"',
   'Error Domain=AVFoundationErrorDomain Code=-11800 "The operation could not be completed"',

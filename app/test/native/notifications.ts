@@ -1,7 +1,11 @@
 import { AppState } from 'react-native';
 
+import { afterNatively } from './clock';
 import { bringToFront } from './lifecycle';
 import { nativeEvents, phoneState, processState } from './state';
+
+/** Longer than iOS lets an app run that has asked for no time. */
+const DELIVERY_MS = 300;
 
 export const notifications = phoneState(() => ({
   userAllows: true,
@@ -34,15 +38,17 @@ export const notificationModules = {
   },
   ExpoNotificationScheduler: {
     async scheduleNotificationAsync(id: string, content, trigger) {
-      if (trigger) notifications.scheduled.set(id, { content, trigger });
+      if (trigger && trigger.type !== 'channel') notifications.scheduled.set(id, { content, trigger });
       // Without a handler, nothing is shown over the app itself.
       else if (notificationsAllowed() && AppState.currentState !== 'active')
-        notifications.shown.set(id, content);
+        afterNatively(DELIVERY_MS, () => notifications.shown.set(id, content));
       return id;
     },
     cancelAllScheduledNotificationsAsync: async () => notifications.scheduled.clear(),
   },
-  ExpoNotificationPresenter: { dismissNotificationAsync: async (id) => void notifications.shown.delete(id) },
+  ExpoNotificationPresenter: {
+    dismissNotificationAsync: async (id) => afterNatively(DELIVERY_MS, () => notifications.shown.delete(id)),
+  },
   ExpoNotificationCategoriesModule: {
     setNotificationCategoryAsync: async (id, actions) => void notifications.categories.set(id, actions),
   },

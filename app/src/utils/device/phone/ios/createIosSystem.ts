@@ -20,7 +20,7 @@ export function createIosSystem(onScreen: Watchable<boolean>): System {
   const activity = createStore<Activity | null>(() => null);
   const unseen = watchUnseenStep(activity, onScreen);
   notifyWhileAway(unseen);
-  deferSuspension(unseen);
+  deferSuspension(unseen, onScreen);
 
   return {
     encoder: {
