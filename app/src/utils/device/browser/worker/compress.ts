@@ -11,7 +11,9 @@ import {
 } from 'mediabunny';
 
 import { type Recording, withRecording } from '../../shared/withRecording';
+import { createProgress } from './createProgress';
 import { encodePicture } from './encodePicture';
+import type { EncodedFrame } from './encodeSection';
 import { estimateSound, planSound, type SoundPlan } from './planSound';
 
 const WRITE_BYTES = 2 ** 21;
@@ -44,22 +46,27 @@ export function compress(
 
     // The order rests on an estimate of the sound. The picture makes up for any difference.
     const videoBitrate = encoding.videoBitrate + (await estimateSound(recording)).bitrate - soundPlan.bitrate;
-    const onProgress = (fraction: number): void => tell({ type: 'progress', fraction });
-
-    let soundUntil = 0;
-    for await (const { packet, meta } of encodePicture(
-      recording,
-      { ...encoding, videoBitrate },
-      onProgress,
-    )) {
-      await picture.add(packet, meta);
-      if (packet.timestamp < soundUntil) continue;
-      soundUntil = packet.timestamp + INTERLEAVE_SEC;
-      await sound.execute({ until: soundUntil });
-    }
-    await sound.execute();
+    const progress = createProgress(soundPlan.isEncoded, (fraction) => tell({ type: 'progress', fraction }));
+    sound.onProgress = progress.sound;
+    const frames = encodePicture(recording, { ...encoding, videoBitrate }, progress.picture);
+    await interleave(frames, picture, sound);
     await output.finalize();
   });
+}
+
+async function interleave(
+  frames: AsyncIterable<EncodedFrame>,
+  picture: EncodedVideoPacketSource,
+  sound: Conversion,
+): Promise<void> {
+  let soundUntil = 0;
+  for await (const { packet, meta } of frames) {
+    await picture.add(packet, meta);
+    if (packet.timestamp < soundUntil) continue;
+    soundUntil = packet.timestamp + INTERLEAVE_SEC;
+    await sound.execute({ until: soundUntil });
+  }
+  await sound.execute();
 }
 
 /** Players turn the picture as the file tells them to, which spares redrawing every frame. */

@@ -9,7 +9,6 @@ import { planSections, type Section, type SourceFrame } from './planSections';
 import { readAhead } from './readAhead';
 
 const MAX_WAITING_FRAMES = 1000;
-const FRAMES_PER_PROGRESS = 10;
 
 /** The picture as H.264. One decoder and encoder leave cores idle, so several sections are encoded at once. */
 export async function* encodePicture(
@@ -34,7 +33,7 @@ export async function* encodePicture(
     })) {
       spentBytes += frame.packet.byteLength;
       doneFrames += 1;
-      if (doneFrames % FRAMES_PER_PROGRESS === 0) onProgress(Math.min(1, doneFrames / totalFrames));
+      onProgress(doneFrames / totalFrames);
       yield {
         ...frame,
         packet: frame.packet.clone({ timestamp: Math.max(0, frame.packet.timestamp - startSec) }),

@@ -14,7 +14,7 @@ const SAMPLED_PACKETS = 1000;
 
 export interface SoundPlan {
   bitrate: number;
-  isCopied: boolean;
+  isEncoded: boolean;
   options: ConversionAudioOptions;
 }
 
@@ -24,19 +24,19 @@ export async function planSound(
   videoBitrate: number,
   measuredPackets = Infinity,
 ): Promise<SoundPlan> {
-  if (!sound) return { bitrate: 0, isCopied: false, options: { discard: true } };
+  if (!sound) return { bitrate: 0, isEncoded: false, options: { discard: true } };
 
   if ((await sound.getCodec()) === 'aac') {
     const { averageBitrate } = await sound.computePacketStats(measuredPackets);
     const isAffordable = averageBitrate <= MAX_COPIED_BITRATE + videoBitrate * SPARE_SHARE;
-    if (isAffordable) return { bitrate: averageBitrate, isCopied: true, options: {} };
+    if (isAffordable) return { bitrate: averageBitrate, isEncoded: false, options: {} };
   }
 
   const numberOfChannels = Math.min(2, await sound.getNumberOfChannels());
   const bitrate = numberOfChannels * BITRATE_PER_CHANNEL;
   return {
     bitrate,
-    isCopied: false,
+    isEncoded: true,
     options: { codec: 'aac', quality: new Quality({ bitrate }), numberOfChannels, sampleRate: SAMPLE_RATE },
   };
 }

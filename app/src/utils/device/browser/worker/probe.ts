@@ -19,7 +19,7 @@ async function describe(recording: Recording): Promise<Omit<VideoFacts, 'bytes'>
   let unsupported: VideoFacts['unsupported'] = null;
   if (!(await picture.canDecode()) || !(await canEncodeVideo('avc'))) {
     unsupported = { track: 'picture', codec: await codecName(picture) };
-  } else if (sound && !soundPlan.isCopied && !(await sound.canDecode())) {
+  } else if (sound && soundPlan.isEncoded && !(await sound.canDecode())) {
     unsupported = { track: 'sound', codec: await codecName(sound) };
   }
 
