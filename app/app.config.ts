@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
 
 const APP_ID = 'com.shiftreel.app';
 const TEAL = '#006a60';
@@ -67,4 +68,12 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** AndroidLame, which the compressor brings in, allows backups, and Gradle refuses manifests that disagree. */
+const withOwnBackupRule: ConfigPlugin = (app) =>
+  withAndroidManifest(app, (manifest) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults);
+    application.$['tools:replace'] = 'android:allowBackup';
+    return manifest;
+  });
+
+export default withOwnBackupRule(config);

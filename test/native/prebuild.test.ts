@@ -91,6 +91,7 @@ describe('Android', () => {
   test('keeps the token and videos out of backups and of a transfer to a new phone', () => {
     expect(application().$).toMatchObject({
       'android:allowBackup': 'false',
+      'tools:replace': 'android:allowBackup',
       'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
     });
   });
