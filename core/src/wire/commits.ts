@@ -12,11 +12,3 @@ export const commitSchema = z.object({
   authoredAt: instantSchema,
 });
 export type Commit = z.infer<typeof commitSchema>;
-
-export function encodeRepositoryNames(names: readonly string[]): string {
-  return names.map(encodeURIComponent).join(',');
-}
-
-export function decodeRepositoryNames(header: string | undefined): string[] {
-  return header ? header.split(',').map(decodeURIComponent) : [];
-}

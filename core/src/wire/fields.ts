@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
 import { isDay } from '../days.ts';
+import { MAX_ID_LENGTH } from '../limits.ts';
+
+// zod otherwise tries `eval` as it builds a schema, which the browser app's content security policy forbids.
+z.config({ jitless: true });
 
 export const daySchema = z
   .string()
@@ -16,16 +20,7 @@ export const textSchema = (maxLength: number): z.ZodString =>
     .max(maxLength)
     .refine((text) => !text.includes('\0'), 'Text may not contain the NUL character');
 
-export const MAX_ID_LENGTH = 64;
 export const idSchema = textSchema(MAX_ID_LENGTH).min(1);
 
 export const errorSchema = z.object({ code: z.string(), message: z.string() });
 export type ErrorBody = z.infer<typeof errorSchema>;
-
-/** In lower case, as Node and axios hand them over. */
-export const HEADERS = {
-  timeZone: 'time-zone',
-  uploadOffset: 'upload-offset',
-  uploadFileId: 'upload-file-id',
-  staleRepositories: 'stale-repositories',
-} as const;

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 
 import { daysBetween } from '../days.ts';
-import { daySchema, errorSchema, idSchema, instantSchema, MAX_ID_LENGTH, textSchema } from './fields.ts';
-
-export const MAX_REPORT_LINES = 200;
-export const MAX_DESCRIPTION_LENGTH = 1000;
-export const MAX_COMMITS_PER_LINE = 1000;
-export const MAX_RANGE_DAYS = 366;
+import {
+  MAX_COMMITS_PER_LINE,
+  MAX_DESCRIPTION_LENGTH,
+  MAX_ID_LENGTH,
+  MAX_RANGE_DAYS,
+  MAX_REPORT_LINES,
+} from '../limits.ts';
+import { daySchema, errorSchema, idSchema, instantSchema, textSchema } from './fields.ts';
 
 const reportLineSchema = z.object({
   id: idSchema,

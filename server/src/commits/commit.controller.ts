@@ -1,6 +1,7 @@
 import { Controller, Get, Query, Res } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
-import { type Commit, type CommitQuery, commitQuerySchema, commitSchema, HEADERS } from '@shiftreel/core';
+import { type Commit, type CommitQuery, HEADERS } from '@shiftreel/core';
+import { commitQuerySchema, commitSchema } from '@shiftreel/core/wire';
 import type { FastifyReply } from 'fastify';
 
 import { CurrentUser } from '../auth/current-user.decorator.ts';

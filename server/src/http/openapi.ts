@@ -1,6 +1,6 @@
 import type { INestApplication } from '@nestjs/common';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
-import { errorSchema } from '@shiftreel/core';
+import { errorSchema } from '@shiftreel/core/wire';
 
 /** Describes the API at /openapi.json, from the schemas that check its requests. */
 export function publishOpenApi(app: INestApplication, publicUrl: string): void {

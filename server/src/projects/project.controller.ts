@@ -1,6 +1,7 @@
 import { Controller, Get } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
-import { type Project, projectSchema } from '@shiftreel/core';
+import type { Project } from '@shiftreel/core';
+import { projectSchema } from '@shiftreel/core/wire';
 
 import { ProjectService } from './project.service.ts';
 

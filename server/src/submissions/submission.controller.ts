@@ -4,20 +4,22 @@ import {
   type Day,
   dayIn,
   type DayRange,
-  dayRangeSchema,
-  daySchema,
   isFutureDay,
   type ReportInForce,
-  reportInForceSchema,
   type SendRequest,
-  sendRequestSchema,
   type SendResult,
-  sendResultSchema,
   type SubmittedDay,
-  submittedDaySchema,
   type SubmittedItem,
-  submittedItemSchema,
 } from '@shiftreel/core';
+import {
+  dayRangeSchema,
+  daySchema,
+  reportInForceSchema,
+  sendRequestSchema,
+  sendResultSchema,
+  submittedDaySchema,
+  submittedItemSchema,
+} from '@shiftreel/core/wire';
 
 import { CurrentUser } from '../auth/current-user.decorator.ts';
 import { Refusal } from '../errors/refusal.ts';

@@ -22,15 +22,8 @@ import {
   ApiOkResponse,
   ApiOperation,
 } from '@nestjs/swagger';
-import {
-  type CreateUpload,
-  createUploadSchema,
-  HEADERS,
-  type UploadedFile,
-  uploadedFileSchema,
-  type UploadSession,
-  uploadSessionSchema,
-} from '@shiftreel/core';
+import { type CreateUpload, HEADERS, type UploadedFile, type UploadSession } from '@shiftreel/core';
+import { createUploadSchema, uploadedFileSchema, uploadSessionSchema } from '@shiftreel/core/wire';
 import type { FastifyReply } from 'fastify';
 
 import { CurrentUser } from '../auth/current-user.decorator.ts';

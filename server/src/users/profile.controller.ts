@@ -1,6 +1,7 @@
 import { Controller, Get } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
-import { dayIn, type Profile, profileSchema } from '@shiftreel/core';
+import { dayIn, type Profile } from '@shiftreel/core';
+import { profileSchema } from '@shiftreel/core/wire';
 
 import { CurrentUser } from '../auth/current-user.decorator.ts';
 import { TimeZone } from '../http/time-zone.decorator.ts';

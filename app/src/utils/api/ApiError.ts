@@ -25,7 +25,7 @@ export class ApiError extends Error {
     readonly fault: ApiFault,
     message = DEFAULT_MESSAGES[fault],
     /** The platform's own error body, when it sent one. */
-    readonly body?: ErrorBody,
+    readonly body?: ErrorBody & { account?: string },
   ) {
     super(message);
   }

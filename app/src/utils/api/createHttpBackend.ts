@@ -1,4 +1,4 @@
-import { sessionSchema } from '@shiftreel/core';
+import { sessionSchema } from '@shiftreel/core/wire';
 
 import type { Device } from '../device/Device';
 import type { AuthApi, Backend } from './Backend';

@@ -1,14 +1,13 @@
+import { decodeRepositoryNames, HEADERS } from '@shiftreel/core';
 import {
   commitSchema,
-  decodeRepositoryNames,
-  HEADERS,
   profileSchema,
   projectSchema,
   reportInForceSchema,
   sendResultSchema,
   submittedDaySchema,
   submittedItemSchema,
-} from '@shiftreel/core';
+} from '@shiftreel/core/wire';
 import type { ZodType } from 'zod';
 
 import { ApiError } from './ApiError';

@@ -1,4 +1,5 @@
-import { HEADERS, uploadedFileSchema, uploadSessionSchema } from '@shiftreel/core';
+import { HEADERS } from '@shiftreel/core';
+import { uploadedFileSchema, uploadSessionSchema } from '@shiftreel/core/wire';
 
 import type { HttpReply } from '../device/Transport';
 import { ApiError } from './ApiError';

@@ -1,4 +1,4 @@
-import { errorSchema } from '@shiftreel/core';
+import { errorSchema, notLinkedSchema } from '@shiftreel/core/wire';
 import type { ZodType } from 'zod';
 
 import type { HttpReply } from '../device/Transport';
@@ -27,7 +27,7 @@ function proxyRefusal(status: number): string {
 
 export function errorFor(reply: HttpReply): ApiError {
   const fault = faultFor(reply.status);
-  const { data: body } = errorSchema.loose().safeParse(jsonOf(reply));
+  const { data: body } = notLinkedSchema.or(errorSchema).safeParse(jsonOf(reply));
   if (body) return new ApiError(fault, body.message, body);
   return new ApiError(fault, fault === 'refused' ? proxyRefusal(reply.status) : undefined);
 }

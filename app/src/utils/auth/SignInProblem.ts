@@ -1,4 +1,4 @@
-import { NOT_LINKED_MESSAGE, notLinkedSchema } from '@shiftreel/core';
+import { NOT_LINKED_MESSAGE } from '@shiftreel/core';
 
 import { ApiError } from '../api/ApiError';
 
@@ -15,8 +15,7 @@ export function signInProblemFor(error: unknown): SignInProblem {
   if (!(error instanceof ApiError)) {
     return { kind: 'refused', message: "Sign-in didn't finish on this device. Try again" };
   }
-  const notLinked = notLinkedSchema.safeParse(error.body);
-  if (notLinked.success)
-    return { kind: 'notLinked', message: NOT_LINKED_MESSAGE, account: notLinked.data.account };
+  const account = error.body?.account;
+  if (account) return { kind: 'notLinked', message: NOT_LINKED_MESSAGE, account };
   return { kind: error.isPassing ? 'offline' : 'refused', message: error.message };
 }

@@ -1,5 +1,6 @@
 import { HttpStatus, Inject, Injectable, type OnModuleInit } from '@nestjs/common';
-import { type StartSignIn, startSignInSchema } from '@shiftreel/core';
+import type { StartSignIn } from '@shiftreel/core';
+import { startSignInSchema } from '@shiftreel/core/wire';
 
 import { Refusal } from '../../errors/refusal.ts';
 import { MailSender } from '../../mail/mail-sender.ts';

@@ -1,6 +1,7 @@
 import { Body, Controller, Get, HttpCode, HttpStatus, Post, Query, Res, UseFilters } from '@nestjs/common';
 import { ApiConsumes, ApiExcludeEndpoint, ApiOperation, ApiProduces } from '@nestjs/swagger';
-import { type StartSignIn, startSignInSchema } from '@shiftreel/core';
+import type { StartSignIn } from '@shiftreel/core';
+import { startSignInSchema } from '@shiftreel/core/wire';
 import type { FastifyReply } from 'fastify';
 
 import { PageErrorFilter } from '../../html/page-error.filter.ts';

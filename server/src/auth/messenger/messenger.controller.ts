@@ -10,7 +10,8 @@ import {
   UseFilters,
 } from '@nestjs/common';
 import { ApiExcludeController } from '@nestjs/swagger';
-import { type SignInRequest, signInRequestSchema } from '@shiftreel/core';
+import type { SignInRequest } from '@shiftreel/core';
+import { signInRequestSchema } from '@shiftreel/core/wire';
 import type { FastifyReply } from 'fastify';
 
 import { Refusal } from '../../errors/refusal.ts';

@@ -2,7 +2,8 @@ import { parse, stringify } from 'node:querystring';
 
 import { Injectable } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
-import { type SignInRequest, signInRequestSchema } from '@shiftreel/core';
+import type { SignInRequest } from '@shiftreel/core';
+import { signInRequestSchema } from '@shiftreel/core/wire';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 

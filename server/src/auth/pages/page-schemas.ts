@@ -1,4 +1,4 @@
-import { exchangeSchema, signInRequestSchema, startSignInSchema } from '@shiftreel/core';
+import { exchangeSchema, signInRequestSchema, startSignInSchema } from '@shiftreel/core/wire';
 import type { z } from 'zod';
 
 import { readAccount } from '../../users/account.ts';

@@ -1,13 +1,7 @@
 import { Body, Controller, HttpCode, HttpStatus, Post, Req } from '@nestjs/common';
 import { ApiForbiddenResponse, ApiOkResponse, ApiOperation } from '@nestjs/swagger';
-import {
-  type Exchange,
-  exchangeSchema,
-  NOT_LINKED_MESSAGE,
-  notLinkedSchema,
-  type Session,
-  sessionSchema,
-} from '@shiftreel/core';
+import { type Exchange, NOT_LINKED_MESSAGE, type Session } from '@shiftreel/core';
+import { exchangeSchema, notLinkedSchema, sessionSchema } from '@shiftreel/core/wire';
 
 import { Refusal } from '../../errors/refusal.ts';
 import { UserService } from '../../users/user.service.ts';

@@ -1,4 +1,4 @@
-import { daySchema } from '@shiftreel/core';
+import { daySchema } from '@shiftreel/core/wire';
 import {
   addNotificationResponseReceivedListener,
   clearLastNotificationResponse,
