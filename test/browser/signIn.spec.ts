@@ -65,3 +65,21 @@ test('a newcomer mends two typos on the pages, and learns which account to give 
   await expect(page.getByText('No linked account on the platform')).toBeVisible();
   await expect(page.getByText(account)).toBeVisible();
 });
+
+test('offline, Sign-in shows a banner whose Retry works once the connection is back', async ({
+  page,
+  context,
+  allowedLogs,
+}) => {
+  allowedLogs.push(FAILED_REQUEST);
+  const app = new AppDriver(page);
+  await page.goto('/');
+  await app.button('Continue with messenger').waitFor();
+  await context.route('**', (route) => route.abort());
+  await app.button('Continue with messenger').click();
+  await expect(page.getByText("Can't reach the server")).toBeVisible();
+
+  await context.unrouteAll();
+  await app.button('Retry').click();
+  await expect(page.getByLabel('Phone or e-mail')).toBeVisible();
+});

@@ -15,7 +15,7 @@ function deferred<Api extends object>(load: () => Promise<Api>): Api {
   });
 }
 
-/** Lets the browser show its first screen without the HTTP client and the schemas, a quarter of the script. */
+/** Lets the browser show its first screen without the HTTP client and the schemas, a fifth of the script. */
 export function loadOnFirstCall(load: () => Promise<Backend>): Backend {
   return {
     auth: deferred(async () => (await load()).auth),
