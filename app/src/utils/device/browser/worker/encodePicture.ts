@@ -20,7 +20,7 @@ export async function* encodePicture(
   const { config, lanes } = await chooseEncoder(
     isSideways ? { width: height, height: width } : { width, height },
   );
-  const sections = planSections(await listFrames(picture), startSec);
+  const sections = planSections(await listFrames(picture), startSec, lanes);
   const budget = new BitBudget(sections, videoBitrate);
   const totalFrames = sections.reduce((sum, { frames }) => sum + frames, 0);
   let doneFrames = 0;

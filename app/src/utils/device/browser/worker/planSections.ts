@@ -1,4 +1,6 @@
-const MIN_SECTION_SEC = 8;
+const USUAL_SECTION_SEC = 10;
+/** Each section costs a key frame. */
+const MIN_SECTION_SEC = 4;
 /** A little under a thirtieth of a second, so that 30 fps with some jitter loses no frame. */
 const MIN_FRAME_GAP_SEC = 0.8 / 30;
 
@@ -35,23 +37,18 @@ export function createFrameFilter(): (frame: Timed) => boolean {
 }
 
 /** Cuts what is shown from `startSec` on into sections that begin at the source's key frames. */
-export function planSections(frames: SourceFrame[], startSec: number): Section[] {
+export function planSections(frames: SourceFrame[], startSec: number, lanes: number): Section[] {
   const shown = frames
     .filter(({ timestamp, duration }) => timestamp >= startSec || timestamp + duration > startSec)
     .sort((a, b) => a.timestamp - b.timestamp);
-  const lastCutSec = (shown.at(-1)?.timestamp ?? 0) - MIN_SECTION_SEC / 2;
+  const cuts = chooseCuts(shown, lanes);
   const isKept = createFrameFilter();
 
   let section: Section = { startSec, endSec: startSec, frames: 0, sourceBytes: 0 };
   const sections = [section];
   for (const frame of shown) {
     const { timestamp } = frame;
-    if (
-      frame.isKey &&
-      section.frames > 0 &&
-      timestamp >= section.startSec + MIN_SECTION_SEC &&
-      timestamp <= lastCutSec
-    ) {
+    if (cuts.has(frame)) {
       section.endSec = timestamp;
       section = { startSec: timestamp, endSec: timestamp, frames: 0, sourceBytes: 0 };
       sections.push(section);
@@ -59,7 +56,25 @@ export function planSections(frames: SourceFrame[], startSec: number): Section[]
     // In WebM the last frame can have no duration.
     section.endSec = timestamp + (frame.duration || MIN_FRAME_GAP_SEC);
     section.sourceBytes += frame.bytes;
-    if (isKept(frame)) section.frames += 1;
+    if (isKept(frame) || cuts.has(frame)) section.frames += 1;
   }
   return sections;
+}
+
+/** Aims at equal sections, as many for each lane, so that no lane is left to finish alone. */
+function chooseCuts(frames: SourceFrame[], lanes: number): Set<SourceFrame> {
+  const [firstSec, lastSec] = [frames.at(0)?.timestamp ?? 0, frames.at(-1)?.timestamp ?? 0];
+  const rounds = Math.max(1, Math.round((lastSec - firstSec) / (lanes * USUAL_SECTION_SEC)));
+  const slotOf = (sec: number): number =>
+    Math.floor((rounds * lanes * (sec - firstSec)) / (lastSec - firstSec));
+
+  const cuts = new Set<SourceFrame>();
+  let lastCutSec = firstSec;
+  for (const frame of frames.filter(({ isKey }) => isKey)) {
+    const leavesRoom = Math.min(frame.timestamp - lastCutSec, lastSec - frame.timestamp) >= MIN_SECTION_SEC;
+    if (!leavesRoom || slotOf(frame.timestamp) === slotOf(lastCutSec)) continue;
+    cuts.add(frame);
+    lastCutSec = frame.timestamp;
+  }
+  return cuts;
 }
