@@ -75,6 +75,24 @@ test("acceptance check 6, share-in: a video shared to the closed app opens Compr
   await see('8 MB');
 });
 
+test('a share closes the sheet that would stay over its page', async () => {
+  await showApp(await signedInApp());
+  await tap('Profile');
+  await act(async () => shareVideo(video));
+  await see('Shared video');
+
+  expect(screen.queryByText('Sign out', { includeHiddenElements: true })).not.toBeOnTheScreen();
+});
+
+test('Pick video is busy while the gallery makes its copy', async () => {
+  Object.assign(library, { choice: video, copyMs: 2000 });
+  await showApp(await signedInApp());
+  await tap('Pick video');
+
+  expect(screen.getByRole('button', { name: 'Pick video' })).toBeBusy();
+  await see('Original size');
+});
+
 test("Other date opens the day chosen in the system's calendar, which ends today", async () => {
   await showApp(await signedInApp());
   await tap('Other date');

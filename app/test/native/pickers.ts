@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { afterNatively } from './clock';
 import { CACHE, copyOf, disk, type StoredFile, TEMPORARY, writeFile } from './disk';
 import { isAndroid } from './lifecycle';
 import { phoneState } from './state';
@@ -12,6 +13,8 @@ export const library = phoneState(() => ({
   choice: null as StoredFile | null,
   onlyInICloud: false,
   accessGranted: true,
+  /** The gallery closes at once, and answers only when it has its copy. */
+  copyMs: 0,
 }));
 
 const CANCELLED = { canceled: true, assets: null };
@@ -22,6 +25,7 @@ export const ExponentImagePicker = {
 
   async launchImageLibraryAsync({ shouldDownloadFromNetwork = false }) {
     if (!library.choice) return CANCELLED;
+    if (library.copyMs) await new Promise((resolve) => afterNatively(library.copyMs, resolve));
     if (library.onlyInICloud && !shouldDownloadFromNetwork) throw new Error('PHPhotosErrorDomain error 3164');
     if (!library.choice.media) {
       throw new Error(
