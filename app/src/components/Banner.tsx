@@ -12,6 +12,9 @@ import { TextButton } from './TextButton';
 import { Tinted } from './Tinted';
 import { useAnnouncement } from './useAnnouncement';
 
+/** On a phone, a longer text has its action below it. */
+const LETTERS_BESIDE_ACTION = 50;
+
 interface BannerProps {
   title?: string;
   text: string;
@@ -28,7 +31,7 @@ export function Banner({ title, text, tone = 'tonal', icon, action, children }: 
   useAnnouncement(title ?? text);
   return (
     <Frame role={isError ? 'alert' : 'status'} $tone={tone}>
-      <Flexible width={180}>
+      <Flexible width={text.length > LETTERS_BESIDE_ACTION ? 300 : 180}>
         <Message $gap={12}>
           <Icon glyph={icon ?? (isError ? CircleAlert : Info)} ink={ink} />
           <Fill>

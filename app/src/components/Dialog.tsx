@@ -40,7 +40,11 @@ export function Dialog({
   return (
     <Overlay label={title} onClose={onClose}>
       <Panel onAccessibilityEscape={onClose}>
-        <ScrollView style={{ flexGrow: 0 }} alwaysBounceVertical={false} contentContainerStyle={BODY}>
+        <ScrollView
+          style={{ flexGrow: 0 }}
+          alwaysBounceVertical={false}
+          contentContainerStyle={[BODY, confirm && ABOVE_TEXT_BUTTON]}
+        >
           <Stack $gap={8}>
             <Heading $type="title">{title}</Heading>
             <Text $ink="onSurfaceVariant">{text}</Text>
@@ -62,7 +66,8 @@ export function Dialog({
   );
 }
 
-const BODY = { gap: 24, padding: 24, paddingBottom: 12 };
+const BODY = { gap: 24, padding: 24 };
+const ABOVE_TEXT_BUTTON = { paddingBottom: 12 };
 
 const Panel = styled.View`
   width: 88%;

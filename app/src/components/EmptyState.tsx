@@ -33,10 +33,8 @@ export function EmptyState({ icon, tone, title, text }: EmptyStateProps): ReactN
 }
 
 const Centred = styled(Stack)`
-  flex-grow: 1;
   align-items: center;
-  justify-content: center;
-  padding: 32px 12px;
+  padding: 40px 12px 24px;
 `;
 
 const Words = styled(Stack)`

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, use, useEffect } from 'react';
 import { Modal } from 'react-native';
 import styled from 'styled-components/native';
 
@@ -12,6 +13,10 @@ interface OverlayProps {
 
 /** What sheets and dialogs stand on. Back, Escape and a tap beside the content close it. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
+  // It is a window of its own, and would stay over the page that a share or a notification opens.
+  const page = use(NavigationContext);
+  useEffect(() => page?.addListener('blur', onClose), [page, onClose]);
+
   return (
     <Modal
       aria-label={label}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
@@ -14,7 +14,12 @@ interface PageHeaderProps {
   children?: ReactNode;
 }
 
-export function PageHeader({ title, subtitle, onBack, children }: PageHeaderProps): ReactNode {
+export const PageHeader = memo(function PageHeader({
+  title,
+  subtitle,
+  onBack,
+  children,
+}: PageHeaderProps): ReactNode {
   return (
     <Row $gap={4} style={BAR}>
       <IconButton label="Back" icon={ArrowLeft} onPress={onBack} />
@@ -31,7 +36,7 @@ export function PageHeader({ title, subtitle, onBack, children }: PageHeaderProp
       </Fill>
     </Row>
   );
-}
+});
 
 const BAR = { ...COLUMN, paddingLeft: 6, paddingTop: 14, paddingBottom: 10 };
 const TITLES = { flexShrink: 1 };

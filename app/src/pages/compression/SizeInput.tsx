@@ -62,7 +62,7 @@ function PercentSlider({ text, onChange }: { text: string; onChange: (text: stri
   const value = percent.ok ? Math.round(percent.value) : 1;
   return (
     <Slider
-      aria-label="Share of the original size"
+      accessibilityLabel="Share of the original size"
       aria-valuemin={1}
       aria-valuemax={100}
       aria-valuenow={value}

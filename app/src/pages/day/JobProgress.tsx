@@ -8,6 +8,7 @@ import { describeJob } from '../../utils/jobs/describeJob';
 import { useProgress } from '../../utils/jobs/useProgress';
 import type { VideoJob } from '../../utils/jobs/VideoJob';
 import { useThumbnail } from '../../utils/videos/useThumbnail';
+import { WhileInFront } from '../shared/WhileInFront';
 
 /** Only the words and the bar follow the job's progress, so a tick redraws nothing else. */
 export function JobProgress({ job, children }: { job: VideoJob; children: ReactNode }): ReactNode {
@@ -27,10 +28,12 @@ function Words({ job }: { job: VideoJob }): ReactNode {
   const { title, size, note, percent, isWaiting } = describeJob(job, useProgress(job.id));
   const isNoteBrief = note !== null && !isWaiting && job.stage.state !== 'Failed';
   return (
-    <Fill>
-      <Text>{percent === null || isWaiting ? title : `${title} · ${percent}%`}</Text>
-      <Text $type="detail">{isNoteBrief ? `${size} · ${note}` : size}</Text>
-    </Fill>
+    <WhileInFront>
+      <Fill>
+        <Text>{percent === null || isWaiting ? title : `${title} · ${percent}%`}</Text>
+        <Text $type="detail">{isNoteBrief ? `${size} · ${note}` : size}</Text>
+      </Fill>
+    </WhileInFront>
   );
 }
 
@@ -38,9 +41,9 @@ function Bar({ job }: { job: VideoJob }): ReactNode {
   const { title, note, percent, isWaiting } = describeJob(job, useProgress(job.id));
   if (percent === null) return null;
   return (
-    <>
+    <WhileInFront>
       <ProgressBar label={title} percent={percent} />
       {isWaiting && <Text $type="detail">{note}</Text>}
-    </>
+    </WhileInFront>
   );
 }

@@ -21,30 +21,27 @@ interface ReportStandingProps {
 export function ReportStanding({ day, open, onEdit }: ReportStandingProps): ReactNode {
   const workspace = useWorkspace();
   const { report, faults } = open;
+  const { status } = report;
   const gaps = describeGaps(faults).join(' · ');
   const retry = {
     label: 'Retry report',
     onPress: (): void => void sendDay(workspace, day.date, { video: false, report }),
   };
 
-  switch (report.status.state) {
-    case 'Sent':
-      return null;
-    case 'Failed':
-      return <Banner tone="error" text={report.status.message} action={retry} />;
-    case 'Ready':
-      return gaps ? <Remark kind="error" text={gaps} /> : <Remark kind="done" text="Ready" />;
-    case 'Draft':
-      return (
-        <>
-          <Remark kind="lacking" text={gaps || 'Not marked Ready yet'} />
-          <NextStep open={open} onEdit={onEdit} />
-          {pendingItems(day).report && (
-            <Banner text="The report goes as it was when you pressed Send, without these changes" />
-          )}
-        </>
-      );
-  }
+  if (status.state === 'Sent') return null;
+  if (status.state === 'Failed' && !gaps) return <Banner tone="error" text={status.message} action={retry} />;
+  if (status.state === 'Ready' && !gaps) return <Remark kind="done" text="Ready" />;
+
+  const isDraft = status.state === 'Draft';
+  return (
+    <>
+      <Remark kind={isDraft ? 'lacking' : 'error'} text={gaps || 'Not marked Ready yet'} />
+      <NextStep open={open} onEdit={onEdit} />
+      {isDraft && pendingItems(day).report && (
+        <Banner text="The report goes as it was when you pressed Send, without these changes" />
+      )}
+    </>
+  );
 }
 
 function NextStep({ open, onEdit }: Omit<ReportStandingProps, 'day'>): ReactNode {

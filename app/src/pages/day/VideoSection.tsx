@@ -19,7 +19,7 @@ import { SendSwitch } from './SendSwitch';
 
 export function VideoSection({ day }: { day: DayFacts }): ReactNode {
   const { job } = day;
-  const { pick, browseFiles } = usePickVideo(day.date);
+  const { isPicking, pick, browseFiles } = usePickVideo(day.date);
   const sent = lastSubmitted(day.submissions, 'Video');
   const hasVideo = Boolean(job ?? sent);
   return (
@@ -31,7 +31,7 @@ export function VideoSection({ day }: { day: DayFacts }): ReactNode {
             {browseFiles && (
               <IconButton label="Browse files" icon={FolderOpen} ink="primary" onPress={browseFiles} />
             )}
-            {hasVideo && <TextButton label="Pick another" onPress={pick} />}
+            {hasVideo && <TextButton label="Pick another" busy={isPicking} onPress={pick} />}
           </Row>
         </Overhang>
       </Spread>
@@ -44,7 +44,7 @@ export function VideoSection({ day }: { day: DayFacts }): ReactNode {
         </>
       )}
       {!job && sent && <Text $ink="onSurfaceVariant">Sent · {formatSize(sent.sizeBytes)}</Text>}
-      {!hasVideo && <Button label="Pick video" icon={Video} tone="tonal" onPress={pick} />}
+      {!hasVideo && <Button label="Pick video" icon={Video} tone="tonal" busy={isPicking} onPress={pick} />}
       <Divider />
       <SendSwitch day={day} item="video" />
     </Card>

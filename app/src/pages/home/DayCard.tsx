@@ -45,11 +45,11 @@ export const DayCard = memo(function DayCard({ date, heading, onOpen }: DayCardP
 });
 
 const Entry = styled(Stack)`
-  padding-top: 10px;
+  padding-top: 12px;
 `;
 
 const Frame = styled(Touchable)`
   gap: 10px;
   padding: 14px 16px 16px;
-  border-radius: 22px;
+  border-radius: 24px;
 `;

@@ -52,8 +52,9 @@ export function DayList({ today, onOpen }: { today: Day; onOpen: (date: Day) => 
         />
       }
       onEndReached={loadOlder}
-      initialNumToRender={7}
-      windowSize={5}
+      onEndReachedThreshold={1}
+      initialNumToRender={5}
+      windowSize={3}
       contentContainerStyle={PAGE_CONTENT}
     />
   );

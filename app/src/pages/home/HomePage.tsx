@@ -20,7 +20,7 @@ const BAR = { ...COLUMN, paddingLeft: 20, paddingTop: 14, paddingBottom: 10 };
 
 export function HomePage({ navigation }: PageProps<'Home'>): ReactNode {
   const today = useToday();
-  const { pick, browseFiles } = usePickVideo(today);
+  const { isPicking, pick, browseFiles } = usePickVideo(today);
   const [sheet, setSheet] = useState<'profile' | 'date' | null>(null);
   const openDay = useCallback((date: Day) => navigation.navigate('Day', { date }), [navigation]);
 
@@ -44,7 +44,7 @@ export function HomePage({ navigation }: PageProps<'Home'>): ReactNode {
       <Footer>
         <ButtonRow>
           <Button label="Other date" icon={Calendar} tone="tonal" onPress={() => setSheet('date')} />
-          <Button label="Pick video" icon={Video} onPress={pick} />
+          <Button label="Pick video" icon={Video} busy={isPicking} onPress={pick} />
         </ButtonRow>
       </Footer>
       {sheet === 'profile' && <ProfileMenu onClose={() => setSheet(null)} />}

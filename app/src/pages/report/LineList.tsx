@@ -1,5 +1,6 @@
 import { MAX_REPORT_LINES } from '@shiftreel/core';
 import { type ReactNode, useMemo, useState } from 'react';
+import styled from 'styled-components/native';
 
 import { Plus } from '../../components/icons';
 import { Spread } from '../../components/layout';
@@ -25,7 +26,7 @@ export function LineList({ open: { report, editor }, source, projects }: LineLis
     [source.commits],
   );
   return (
-    <>
+    <Lines>
       {report.lines.length === 0 && <NoLines source={source} />}
       {report.lines.map((line, index) => (
         <LineCard
@@ -50,6 +51,13 @@ export function LineList({ open: { report, editor }, source, projects }: LineLis
         )}
         <RebuildButton editor={editor} refresh={source.refresh} />
       </Spread>
-    </>
+    </Lines>
   );
 }
+
+// As a flex box, a browser would lay out every line again whenever one changes.
+const Lines = styled.View`
+  @supports (content-visibility: auto) {
+    display: block;
+  }
+`;

@@ -14,6 +14,9 @@ import type { ProjectsById } from '../../utils/report/useProjects';
 import { projectName } from '../shared/wording';
 import { ProjectPicker } from './ProjectPicker';
 
+/** On a phone, a longer project name gets a row of its own. */
+const LETTERS_BESIDE_HOURS = 11;
+
 interface ProjectAndHoursProps extends Pick<ReportLine, 'id' | 'projectId' | 'hours'> {
   projects: ProjectsById | undefined;
   editor: ReportEditor;
@@ -24,6 +27,7 @@ export const ProjectAndHours = memo(function ProjectAndHours(props: ProjectAndHo
   const [isPicking, setIsPicking] = useState(false);
   const input = useHoursInput(line.hours, (hours) => editor.changeLine(line.id, { hours }));
 
+  const project = projectName(line.projectId, projects);
   const [fault] = faultsOf([line], projects);
   // A line that has not been begun lacks things, but nothing is wrong with it yet.
   const isBegun = line.projectId !== null || line.hours > 0;
@@ -38,13 +42,8 @@ export const ProjectAndHours = memo(function ProjectAndHours(props: ProjectAndHo
   return (
     <>
       <Spread>
-        <Flexible width={140}>
-          <Select
-            label="Project"
-            value={projectName(line.projectId, projects)}
-            invalid={isProjectWrong}
-            onPress={pick}
-          />
+        <Flexible width={project !== null && project.length > LETTERS_BESIDE_HOURS ? 280 : 140}>
+          <Select label="Project" value={project} invalid={isProjectWrong} onPress={pick} />
         </Flexible>
         <Flexible width={150}>
           <HoursField label="Hours" input={input} />

@@ -1,5 +1,5 @@
-import { formatHours, totalHours } from '@shiftreel/core';
-import type { ReactNode } from 'react';
+import { formatHours } from '@shiftreel/core';
+import { memo, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 
 import { Button } from '../../components/Button';
@@ -9,12 +9,21 @@ import { Overhang, Spread } from '../../components/layout';
 import { Remark } from '../../components/Remark';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
-import type { OpenReport } from '../../utils/report/useReport';
+import type { ReportEditor } from '../../utils/report/ReportEditor';
 import { Footer } from '../shared/Footer';
 
-export function ReportFooter({ open, onDone }: { open: OpenReport; onDone: () => void }): ReactNode {
-  const { report, editor, faults, canSuggestHours } = open;
-  const excess = faults.find(({ code }) => code === 'too_many_hours');
+interface ReportFooterProps {
+  editor: ReportEditor;
+  hours: number;
+  /** What is wrong with the total, if anything. */
+  excess: string | undefined;
+  isValid: boolean;
+  canSuggestHours: boolean;
+  onDone: () => void;
+}
+
+export const ReportFooter = memo(function ReportFooter(props: ReportFooterProps): ReactNode {
+  const { editor, hours, excess, isValid, canSuggestHours, onDone } = props;
   const saveDraft = (): void => {
     editor.keep();
     onDone();
@@ -25,12 +34,12 @@ export function ReportFooter({ open, onDone }: { open: OpenReport; onDone: () =>
   };
   return (
     <Footer>
-      {excess && <Remark kind="error" text={excess.message} />}
+      {excess !== undefined && <Remark kind="error" text={excess} />}
       <Sum>
         <Text role="status" $ink="onSurfaceVariant">
           Total{' '}
           <Text $type="title" $ink={excess ? 'error' : 'onSurface'}>
-            {formatHours(totalHours(report.lines))}
+            {formatHours(hours)}
           </Text>
         </Text>
         {canSuggestHours && (
@@ -45,11 +54,11 @@ export function ReportFooter({ open, onDone }: { open: OpenReport; onDone: () =>
       </Sum>
       <ButtonRow>
         <Button label="Save draft" tone="tonal" onPress={saveDraft} />
-        <Button label="Ready" icon={Check} disabled={faults.length > 0} onPress={markReady} />
+        <Button label="Ready" icon={Check} disabled={!isValid} onPress={markReady} />
       </ButtonRow>
     </Footer>
   );
-}
+});
 
 const Sum = styled(Spread)`
   padding: 0 4px 4px;

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { totalHours } from '@shiftreel/core';
+import { type ReactNode, useCallback } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { TriangleAlert } from '../../components/icons';
@@ -21,7 +22,7 @@ export function ReportPage({ navigation, route }: PageProps<'Report'>): ReactNod
   const { date } = route.params;
   const name = dayName(date, useToday());
   const { open, error, source, projects } = useReport(date);
-  const leave = (): void => navigation.goBack();
+  const leave = useCallback(() => navigation.goBack(), [navigation]);
   return (
     <Page>
       <PageHeader
@@ -47,7 +48,16 @@ export function ReportPage({ navigation, route }: PageProps<'Report'>): ReactNod
         )}
         <CorrectionBanner date={date} />
       </PageBody>
-      {open && <ReportFooter open={open} onDone={leave} />}
+      {open && (
+        <ReportFooter
+          editor={open.editor}
+          hours={totalHours(open.report.lines)}
+          excess={open.faults.find(({ code }) => code === 'too_many_hours')?.message}
+          isValid={open.faults.length === 0}
+          canSuggestHours={open.canSuggestHours}
+          onDone={leave}
+        />
+      )}
     </Page>
   );
 }

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Day } from '@shiftreel/core';
+import { useState } from 'react';
 
 import type { PickerSource } from '../../utils/device/VideoPicker';
 import type { Navigator } from '../../utils/navigation/Routes';
 import { useServices } from '../../utils/services/ServicesContext';
 
 interface PickVideo {
+  /** A phone's picker closes first, and then takes its time to copy or download the video. */
+  isPicking: boolean;
   pick: () => void;
-  /** Null where "Pick video" is the file manager already. */
+  /** Null where "Pick video" is the file manager already, and while picking. */
   browseFiles: (() => void) | null;
 }
 
@@ -16,9 +19,17 @@ export function usePickVideo(date: Day): PickVideo {
   const { device, intake } = useServices();
   const navigation = useNavigation<Navigator>();
   const [usual, other] = device.picker.sources;
+  const [isPicking, setIsPicking] = useState(false);
 
   const pickFrom = async (source: PickerSource): Promise<void> => {
-    if (await intake.pick(source, date)) navigation.navigate('Compression', { date });
+    setIsPicking(true);
+    const wasPicked = await intake.pick(source, date);
+    setIsPicking(false);
+    if (wasPicked) navigation.navigate('Compression', { date });
   };
-  return { pick: () => void pickFrom(usual), browseFiles: other ? () => void pickFrom(other) : null };
+  return {
+    isPicking,
+    pick: () => void pickFrom(usual),
+    browseFiles: other && !isPicking ? () => void pickFrom(other) : null,
+  };
 }

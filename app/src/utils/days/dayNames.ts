@@ -20,7 +20,7 @@ export function datedName(date: Day, today: Day): string {
 /** What a day's name leaves unsaid: the date of a near day, or how long ago another was. */
 export function dayCaption(date: Day, today: Day): string {
   const daysAgo = daysBetween(date, today);
-  return daysAgo >= NEAR_DAYS.length && daysAgo <= 60 ? `${daysAgo} days ago` : spellDay(date, today);
+  return daysAgo >= NEAR_DAYS.length ? `${daysAgo} days ago` : spellDay(date, today);
 }
 
 /** For days listed newest first, the heading above each that starts a period: this week, last week or a month. */

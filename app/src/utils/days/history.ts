@@ -29,6 +29,15 @@ export async function fetchHistoryPage(
   }
 }
 
+/** A refresh fetches every page that is cached, so one long scroll would otherwise slow every later launch. */
+export function forgetOlderPages(queries: QueryClient): void {
+  queries.setQueryData<InfiniteData<HistoryPage>>(
+    HISTORY_KEY,
+    (history) => history && { pages: history.pages.slice(0, 1), pageParams: history.pageParams.slice(0, 1) },
+    { updatedAt: queries.getQueryState(HISTORY_KEY)?.dataUpdatedAt },
+  );
+}
+
 /** 0 when the history does not reach back to that day. */
 export function historyFetchedAt(queries: QueryClient, date: Day): number {
   const history = queries.getQueryState<InfiniteData<HistoryPage>>(HISTORY_KEY);
