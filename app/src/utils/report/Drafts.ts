@@ -4,10 +4,24 @@ import {
   type ReportContent,
   type ReportInForce,
   type ReportResult,
+  type ReportLine,
 } from '@shiftreel/core';
+import { replaceEqualDeep } from '@tanstack/react-query';
 
 import type { RecordStore } from '../storage/RecordStore';
 import { fromReportInForce, type Report, type ReportBody, type ReportStatus } from './Report';
+
+function linesToSend({ lines }: ReportBody): ReportLine[] {
+  return lines.map(({ topic: _topic, ...line }) => ({
+    ...line,
+    commitShas: line.commitShas.slice(0, MAX_COMMITS_PER_LINE),
+  }));
+}
+
+function saysTheSame(before: ReportBody, after: ReportBody): boolean {
+  const lines = linesToSend(before);
+  return replaceEqualDeep(lines, linesToSend(after)) === lines;
+}
 
 /**
  * The reports that the user has touched. An untouched one is never stored, which is how it follows new
@@ -23,10 +37,12 @@ export class Drafts {
     return this.reports.get(shown.date) ?? shown;
   }
 
+  /** A Ready or Sent report becomes a new draft only if what it says has changed. */
   edit(shown: Report, change: (body: ReportBody) => Partial<ReportBody>): Report {
-    const report = this.latest(shown);
-    const id = report.status.state === 'Draft' ? report.id : this.newId();
-    return this.save({ ...report, ...change(report), id, status: { state: 'Draft' } });
+    const before = this.latest(shown);
+    const after = { ...before, ...change(before) };
+    if (before.status.state === 'Draft' || saysTheSame(before, after)) return this.save(after);
+    return this.save({ ...after, id: this.newId(), status: { state: 'Draft' } });
   }
 
   keep(shown: Report): void {
@@ -43,11 +59,7 @@ export class Drafts {
     const report = this.latest(shown);
     const id = report.status.state === 'Sent' ? this.newId() : report.id;
     this.save({ ...report, id, status: { state: 'Ready' } });
-    const lines = report.lines.map(({ topic: _topic, ...line }) => ({
-      ...line,
-      commitShas: line.commitShas.slice(0, MAX_COMMITS_PER_LINE),
-    }));
-    return { id, lines };
+    return { id, lines: linesToSend(report) };
   }
 
   /** The answer for a report that has been edited since leaves the newer draft alone. */

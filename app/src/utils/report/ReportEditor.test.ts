@@ -4,6 +4,7 @@ import { localDay } from '@shiftreel/core';
 import { expect, it } from 'vitest';
 
 import { signedInApp } from '../../../../test/stand-ins/TestApp';
+import { generate } from './buildLines';
 import { projectChoices } from './projectChoices';
 import { recentProjectIds } from './projectMemory';
 import { fromReportInForce } from './Report';
@@ -13,6 +14,8 @@ const refund = { sha: 'a', repo: 'billing-api', message: 'PAY-214 Retry refunds'
 const backoff = { sha: 'b', repo: 'billing-api', message: 'PAY-214 Cap the backoff' };
 const search = { sha: 'c', repo: 'storefront', message: 'Fix search' };
 const invoice = { sha: 'd', repo: 'storefront', message: 'PAY-300 Show invoices' };
+
+const generated = (commits) => generate(commits, { newId: randomUUID, rememberedProject: () => 'PAY' });
 
 async function draftOf(commits) {
   const { app } = await signedInApp();
@@ -46,6 +49,20 @@ it('adds new commits without touching what was typed or bringing back a deleted 
   editorWith([refund, search, backoff, invoice]).addNewCommits();
   expect(table().map(([description]) => description)).toEqual(['Reworded', 'PAY-300 Show invoices']);
   expect(lines()[0].commitShas).toEqual(['a', 'b']);
+});
+
+it('names an added commit in a description that the user has not reworded', async () => {
+  const { editor, editorWith, lines, table } = await draftOf([refund]);
+  editor.changeLine(lines()[0].id, { hours: 8 });
+
+  editorWith([refund, backoff]).addNewCommits();
+  expect(table()).toEqual([['PAY-214 Retry refunds; Cap the backoff', null, 8]]);
+});
+
+it('keeps the identity of generated lines as commits come in', () => {
+  const idsFor = (...commits) => generated(commits).lines.map(({ id }) => id);
+  expect(idsFor(refund)).toEqual(['a']);
+  expect(idsFor(refund, search, backoff)).toEqual(['a', 'c']);
 });
 
 it("fills in the project last chosen for a ticket's prefix or a repository, but never hours", async () => {
@@ -84,6 +101,26 @@ it('puts a removed line back in its place', async () => {
   const before = lines();
   editor.removeLine(before[1].id)();
   expect(lines()).toEqual(before);
+});
+
+async function sentReportOf(commits) {
+  const { app, editorWith } = await draftOf([]);
+  const inForce = fromReportInForce(localDay(), { id: 'first', ...generated(commits) });
+  return { app, inForce, editor: editorWith(commits, inForce) };
+}
+
+it('does not double a removed line that discarding the correction has brought back', async () => {
+  const { app, inForce, editor } = await sentReportOf([refund, search]);
+  const undo = editor.removeLine('a');
+  app.workspace.drafts.discard(localDay());
+  undo();
+  expect(app.day().report).toEqual(inForce);
+});
+
+it('leaves a sent report Sent when a rebuild changes nothing', async () => {
+  const { app, editor } = await sentReportOf([refund, search]);
+  editor.rebuild([refund, search]);
+  expect(app.day().report).toMatchObject({ id: 'first', status: { state: 'Sent' } });
 });
 
 it('corrects the report in force under a new id, and a rebuild keeps its hours', async () => {

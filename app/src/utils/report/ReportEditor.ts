@@ -50,11 +50,11 @@ export class ReportEditor {
     const index = before.findIndex((line) => line.id === id);
     this.editLines((lines) => lines.filter((line) => line.id !== id));
     return () => {
-      this.editLines((lines) => [
-        ...lines.slice(0, index),
-        ...before.slice(index, index + 1),
-        ...lines.slice(index),
-      ]);
+      this.editLines((lines) => {
+        // Discarding a correction brings the line back too.
+        const others = lines.filter((line) => line.id !== id);
+        return [...others.slice(0, index), ...before.slice(index, index + 1), ...others.slice(index)];
+      });
     };
   }
 

@@ -8,19 +8,19 @@ export interface LineMaker {
   rememberedProject: (topic: Topic) => string | null;
 }
 
-export const EMPTY_BODY: ReportBody = { lines: [], seenShas: [] };
-
 export function manualLine(id: string): DraftLine {
   return { id, source: 'Manual', topic: null, commitShas: [], projectId: null, hours: 0, description: '' };
 }
 
-function commitLine(item: WorkItem, maker: LineMaker): DraftLine {
+function commitLine({ topic, commitShas, description }: WorkItem, maker: LineMaker): DraftLine {
   return {
-    ...item,
     id: maker.newId(),
     source: 'Commit',
-    projectId: maker.rememberedProject(item.topic),
+    topic,
+    commitShas,
+    projectId: maker.rememberedProject(topic),
     hours: 0,
+    description,
   };
 }
 
@@ -28,6 +28,14 @@ function commitLine(item: WorkItem, maker: LineMaker): DraftLine {
 function covers(line: DraftLine, item: WorkItem): boolean {
   if (line.topic) return topicId(line.topic) === topicId(item.topic);
   return line.source === 'Commit' && item.commitShas.includes(line.commitShas[0] ?? '');
+}
+
+/** A line is named after its first commit, so it stays the same line on screen as later commits come in. */
+export function generate(commits: readonly Commit[], maker: LineMaker): ReportBody {
+  return {
+    lines: groupIntoWorkItems(commits).map((item) => ({ ...commitLine(item, maker), id: item.firstSha })),
+    seenShas: commits.map(({ sha }) => sha),
+  };
 }
 
 /** Replaces the commit lines and keeps the manual ones. A work item that is still there keeps project and hours. */
@@ -57,6 +65,13 @@ export function unseenCommits(
   return commits.filter(({ sha }) => !seen.has(sha));
 }
 
+function extend(line: DraftLine, item: WorkItem, commits: readonly Commit[]): DraftLine {
+  const [generated] = groupIntoWorkItems(commits.filter(({ sha }) => line.commitShas.includes(sha)));
+  const isReworded = line.description !== generated?.description;
+  const description = isReworded ? line.description : item.description;
+  return { ...line, topic: item.topic, commitShas: item.commitShas, description };
+}
+
 /** Takes in the commits that are news, and changes nothing that the user typed. */
 export function addUnseenCommits(body: ReportBody, commits: readonly Commit[], maker: LineMaker): ReportBody {
   const unseen = new Set(unseenCommits(body, commits).map(({ sha }) => sha));
@@ -65,9 +80,7 @@ export function addUnseenCommits(body: ReportBody, commits: readonly Commit[], m
     if (!item.commitShas.some((sha) => unseen.has(sha))) continue;
     const earlier = lines.find((line) => covers(line, item));
     lines = earlier
-      ? lines.map((line) =>
-          line === earlier ? { ...line, topic: item.topic, commitShas: item.commitShas } : line,
-        )
+      ? lines.map((line) => (line === earlier ? extend(line, item, commits) : line))
       : [...lines, commitLine(item, maker)];
   }
   return { lines, seenShas: [...body.seenShas, ...unseen] };

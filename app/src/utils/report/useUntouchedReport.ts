@@ -7,7 +7,7 @@ import { lastSubmitted } from '../days/submissions';
 import { useServices } from '../services/ServicesContext';
 import { useWorkspace } from '../services/WorkspaceContext';
 import { useRecord } from '../storage/useRecord';
-import { EMPTY_BODY, rebuild } from './buildLines';
+import { generate } from './buildLines';
 import { rememberedProject } from './projectMemory';
 import { fromReportInForce, type Report } from './Report';
 
@@ -41,7 +41,7 @@ export function useUntouchedReport(date: Day, commits: readonly Commit[]): Untou
 
   const report = useMemo((): Report | undefined => {
     if (sentAt) return inForce && fromReportInForce(date, inForce);
-    const body = rebuild(EMPTY_BODY, commits, {
+    const body = generate(commits, {
       newId: randomId,
       rememberedProject: (topic) => rememberedProject(memory, topic),
     });

@@ -6,6 +6,7 @@ import { findTicketKey } from './ticketKey';
 
 export interface WorkItem {
   topic: Topic;
+  firstSha: string;
   commitShas: string[];
   description: string;
 }
@@ -21,18 +22,19 @@ export function topicId({ kind, name }: Topic): string {
 
 /** In the order in which work on each began. */
 export function groupIntoWorkItems(commits: readonly Commit[]): WorkItem[] {
-  const groups = new Map<string, { topic: Topic; members: Commit[] }>();
+  const groups = new Map<string, { topic: Topic; firstSha: string; members: Commit[] }>();
   for (const commit of commits) {
     const topic = topicOf(commit);
-    const group = groups.get(topicId(topic)) ?? { topic, members: [] };
+    const group = groups.get(topicId(topic)) ?? { topic, firstSha: commit.sha, members: [] };
     group.members.push(commit);
     groups.set(topicId(topic), group);
   }
 
-  return [...groups.values()].map(({ topic, members }) => {
+  return [...groups.values()].map(({ topic, firstSha, members }) => {
     const subjects = members.map(({ message }) => message);
     return {
       topic,
+      firstSha,
       commitShas: members.map(({ sha }) => sha),
       description:
         describeWork(subjects, topic.kind === 'ticket' ? topic.name : null) || `Work on ${topic.name}`,
