@@ -21,12 +21,15 @@ it('exchanges a code once, with the verifier of the challenge, even after a rest
   expect(app.workspace.session.userId).toBe('employee');
 });
 
-it('ignores a code when this device never asked for one', async () => {
+it('uses no code that this device never asked for, and says why', async () => {
   const { app, phone, backend, clock } = await launchApp();
   phone.codes.post('stranger');
   await clock.advance(0);
   expect(backend.auth.exchanges).toEqual([]);
   expect(app.workspace).toBeNull();
+  expect(problemOf(app).message).toBe(
+    'That link works only where you asked for it. Open it there, or sign in here',
+  );
 });
 
 it('stays signed out, with nothing to report, when the confirmation is cancelled', async () => {

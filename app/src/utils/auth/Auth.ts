@@ -4,7 +4,7 @@ import type { AuthApi } from '../api/Backend';
 import type { Device } from '../device/Device';
 import { challengeFor, newVerifier } from './pkce';
 import type { SessionStore } from './SessionStore';
-import { SESSION_ENDED, type SignInProblem, signInProblemFor } from './SignInProblem';
+import { FOREIGN_LINK, SESSION_ENDED, type SignInProblem, signInProblemFor } from './SignInProblem';
 
 const VERIFIER_KEY = 'sign-in-verifier';
 
@@ -68,15 +68,22 @@ export class Auth {
     this.begin();
     try {
       const verifier = await this.device.secrets.get(VERIFIER_KEY);
-      // Without a verifier this device never asked to sign in, and the link is somebody else's.
-      if (verifier) {
-        await this.sessions.save(await this.api.exchange({ code, verifier }));
-        await this.device.secrets.remove(VERIFIER_KEY);
+      if (!verifier) {
+        await this.turnDownForeignLink();
+        return;
       }
+      await this.sessions.save(await this.api.exchange({ code, verifier }));
+      await this.device.secrets.remove(VERIFIER_KEY);
       this.state.setState({ busy: false });
     } catch (error) {
       this.fail(error, code);
     }
+  }
+
+  /** This device never asked to sign in, so the link may be somebody else's. */
+  private async turnDownForeignLink(): Promise<void> {
+    await this.sessions.loaded;
+    this.state.setState({ busy: false, problem: this.sessions.current.getState() ? null : FOREIGN_LINK });
   }
 
   private begin(): void {

@@ -11,6 +11,11 @@ export const SESSION_ENDED: SignInProblem = {
   message: 'Your session has ended. Sign in again, and unfinished work carries on',
 };
 
+export const FOREIGN_LINK: SignInProblem = {
+  kind: 'refused',
+  message: 'That link works only where you asked for it. Open it there, or sign in here',
+};
+
 export function signInProblemFor(error: unknown): SignInProblem {
   if (!(error instanceof ApiError)) {
     return { kind: 'refused', message: "Sign-in didn't finish on this device. Try again" };

@@ -10,7 +10,7 @@ import { useDerivedFromDays } from './useDerivedFromDays';
 export interface History {
   /** Newest first, without today. */
   dates: Day[];
-  /** True until the first job, draft or submission. */
+  /** True once it is known that there is no job, draft or submission yet. */
   isEmpty: boolean;
   /** True only while nothing is known yet. */
   isLoading: boolean;
@@ -26,7 +26,7 @@ export function useHistory(today: Day): History {
   const workspace = useWorkspace();
   const profile = useProfile();
   const used = useDerivedFromDays(usedDates);
-  const { isPending, isFetchingNextPage, hasNextPage, fetchNextPage, error } = useInfiniteQuery(
+  const { data, isPending, isFetchingNextPage, hasNextPage, fetchNextPage, error } = useInfiniteQuery(
     {
       queryKey: HISTORY_KEY,
       queryFn: ({ pageParam }) => fetchHistoryPage(workspace, pageParam === NEWEST ? localDay() : pageParam),
@@ -37,8 +37,8 @@ export function useHistory(today: Day): History {
   );
 
   return {
-    dates: useMemo(() => earlierDates(used, profile, today), [used, profile, today]),
-    isEmpty: used.size === 0 && !isPending,
+    dates: useMemo(() => (used.size > 0 ? earlierDates(used, profile, today) : []), [used, profile, today]),
+    isEmpty: used.size === 0 && data !== undefined,
     isLoading: used.size === 0 && isPending,
     isLoadingOlder: isFetchingNextPage,
     error,

@@ -37,6 +37,11 @@ const UNREADABLE: IntakeProblem = {
   message: 'If it is kept in the cloud, download it first. Then pick it again.',
 };
 
+export const COPY_CUT_OFF: IntakeProblem = {
+  title: "Your video wasn't kept",
+  message: 'Shiftreel was interrupted while copying it. Pick it again.',
+};
+
 export function intakeProblemFor(error: unknown): IntakeProblem {
   const fault = deviceFaultOf(error);
   return (fault && PROBLEMS[fault]) ?? UNREADABLE;

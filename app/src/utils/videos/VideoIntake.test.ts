@@ -30,6 +30,16 @@ it.each([
   expect([...phone.files.keys(), ...app.services.intake.held.all()]).toEqual([]);
 });
 
+it('says so when a restart has cut the copy off', async () => {
+  const { app, phone, clock } = await signedInApp();
+  phone.shares.post([phone.offer(() => clock.wait(5000))]);
+  await clock.advance(1000);
+  await app.launch();
+
+  expect(app.services.intake.held.all()).toEqual([]);
+  expect(app.services.intake.problem.getState().title).toBe("Your video wasn't kept");
+});
+
 it('points to settings when the gallery is denied', async () => {
   const { app } = await signedInApp({ nextPick: () => Promise.reject(new DeviceError('permission')) });
   expect(await app.services.intake.pick('gallery', localDay())).toBe(false);

@@ -7,7 +7,7 @@ import type { Watchable } from '../device/Watchable';
 import { readEverybodys } from '../storage/readEverybodys';
 import type { RecordStore } from '../storage/RecordStore';
 import type { HeldVideo } from './HeldVideo';
-import { type IntakeProblem, intakeProblemFor } from './IntakeProblem';
+import { COPY_CUT_OFF, type IntakeProblem, intakeProblemFor } from './IntakeProblem';
 import { keepVideo } from './keepVideo';
 import { filesOf, type KeptVideo } from './KeptVideo';
 import { removeFiles } from './removeFiles';
@@ -27,6 +27,7 @@ export class VideoIntake {
   async load(): Promise<void> {
     await this.held.load();
     // A copy that a restart cut off cannot be finished: the picker's grant has lapsed.
+    if (this.held.all().some(({ isStored }) => !isStored)) this.problem.setState(COPY_CUT_OFF, true);
     await this.held.prune(({ isStored, heldAt }) => !isStored || hasExpired(heldAt));
     // After a kill in mid hand-over the files are the job's, and discarding them would ruin it.
     const jobs = await readEverybodys<{ id: string }>(this.device.storage, 'jobs');
