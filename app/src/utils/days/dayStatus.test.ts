@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { dayStatus } from './dayStatus';
-import { planSend } from './planSend';
+import { hasChangedSinceSend, planSend } from './planSend';
 
 const day = ({ job, report, went = [], off, ...rest }) => ({
   reportEnabled: true,
@@ -57,6 +57,26 @@ describe('the Send button', () => {
   it('says when it leaves an unready report behind, but not to someone without reports', () => {
     expect(planOf({ job: 'Uploaded', report: 'Draft' }).label).toBe('Send video only');
     expect(planOf({ job: 'Uploaded', reportEnabled: false }).label).toBe('Send');
+  });
+
+  it('does not promise a report that became ready after the video was set to send', () => {
+    expect(planOf({ job: 'Uploading', report: 'Ready', intent: { jobId: 'job' } })).toMatchObject({
+      label: 'Send report too',
+      hint: 'The video goes out as soon as the upload ends',
+    });
+  });
+
+  it('offers to send the changes made since it was pressed', () => {
+    const facts = { job: 'Uploading', report: 'Ready', intent: { jobId: 'job', report: { id: 'earlier' } } };
+    expect(hasChangedSinceSend(day(facts))).toBe(true);
+    expect(planOf(facts).label).toBe('Send changes');
+  });
+
+  it('stops speaking of a waiting report once reports are switched off', () => {
+    const intent = { jobId: 'job', report: { id: 'report' } };
+    expect(planOf({ job: 'Uploading', report: 'Ready', intent, reportEnabled: false }).hint).toBe(
+      'The video goes out as soon as the upload ends',
+    );
   });
 
   it('warns before a report goes again', () => {

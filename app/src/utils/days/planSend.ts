@@ -1,3 +1,4 @@
+import { carriesVideo } from '../jobs/SendIntent';
 import { isSendable, isUnderWay } from '../jobs/VideoJob';
 import type { Report } from '../report/Report';
 import type { DayFacts } from './DayFacts';
@@ -15,9 +16,19 @@ export interface SendPlan {
   warning: string | null;
 }
 
+interface PendingItems {
+  video: boolean;
+  report: boolean;
+}
+
 /** Which items a press of Send is still waiting to deliver. */
-export function pendingItems({ job, intent }: DayFacts): { video: boolean; report: boolean } {
-  return { video: isSendable(job) && intent?.jobId === job?.id, report: Boolean(intent?.report) };
+export function pendingItems({ job, intent, reportEnabled }: DayFacts): PendingItems {
+  return { video: carriesVideo(intent, job), report: reportEnabled && Boolean(intent?.report) };
+}
+
+/** True while Send holds an earlier version of the report than the one on screen. */
+export function hasChangedSinceSend({ intent, report }: DayFacts): boolean {
+  return Boolean(intent?.report && intent.report.id !== report?.id);
 }
 
 /** `validReport` is the report on screen, if it breaks no rule. */
@@ -30,13 +41,14 @@ export function planSend(day: DayFacts, validReport: Report | undefined): SendPl
 
   const earlier = day.submissions?.items.findLast(({ type }) => (type === 'Video' ? video : report));
   const leavesReport = wantsReport && !report && !pending.report;
-  const goingOut = { video: video || pending.video, report: report !== null || pending.report };
+  // Once the video is set to send, a report that became ready since needs a press of its own.
+  const withReport = pending.report || (video && report !== null);
   return {
     video,
     report,
     enabled: video || report !== null,
-    label: labelFor(video && leavesReport, report),
-    hint: goingOut.video && isUnderWay(day.job) ? uploadHint(goingOut.report) : null,
+    label: video && leavesReport ? 'Send video only' : labelFor(report, video, pending),
+    hint: (video || pending.video) && isUnderWay(day.job) ? uploadHint(withReport) : null,
     warning: earlier ? `Already submitted at ${formatTime(earlier.submittedAt)} — send again?` : null,
   };
 }
@@ -47,9 +59,11 @@ function goes({ id, status }: Report, { intent }: DayFacts, withVideo: boolean):
   return status.state !== 'Sent' || !withVideo;
 }
 
-function labelFor(isVideoOnly: boolean, report: Report | null): string {
-  if (isVideoOnly) return 'Send video only';
-  return report?.status.state === 'Sent' ? 'Send again' : 'Send';
+function labelFor(report: Report | null, withVideo: boolean, pending: PendingItems): string {
+  if (!report || withVideo) return 'Send';
+  if (report.status.state === 'Sent') return 'Send again';
+  if (pending.report) return 'Send changes';
+  return pending.video ? 'Send report too' : 'Send';
 }
 
 function uploadHint(withReport: boolean): string {

@@ -4,7 +4,7 @@ import type { RecordStore } from '../storage/RecordStore';
 import type { KeptVideo } from '../videos/KeptVideo';
 import { planJob } from './planJob';
 import { type JobEvent, reduceJob } from './reduceJob';
-import { dueRequest, type SendIntent } from './SendIntent';
+import { dueRequest, reportGoesWithVideo, type SendIntent } from './SendIntent';
 import { type JobPlan, jobOfDay, type VideoJob } from './VideoJob';
 
 /** All that the user has asked for and that is not done yet. It only stores: the runner does the work. */
@@ -83,6 +83,11 @@ export class Outbox {
     ]);
   }
 
+  /** Takes back only a report that was to go with the video. */
+  cancelVideo(date: Day): Promise<void> {
+    return this.cancel(date, { sendReport: !reportGoesWithVideo(this.intents.get(date), this.jobOf(date)) });
+  }
+
   /** Resolves to false when the change could not be stored. */
   async dispatch(jobId: string, event: JobEvent): Promise<boolean> {
     const job = this.jobs.get(jobId);
@@ -101,6 +106,6 @@ export class Outbox {
 
   private async clearJob(date: Day): Promise<void> {
     const job = this.jobOf(date);
-    if (job) await (job.stage.state === 'Attached' ? this.jobs.remove(job.id) : this.cancel(date));
+    if (job) await (job.stage.state === 'Attached' ? this.jobs.remove(job.id) : this.cancelVideo(date));
   }
 }

@@ -1,6 +1,6 @@
 import type { Day, ReportContent, SendRequest } from '@shiftreel/core';
 
-import { isUnderWay, type VideoJob } from './VideoJob';
+import { isSendable, isUnderWay, type VideoJob } from './VideoJob';
 
 /** A press of Send, stored until the platform has answered for each item. */
 export interface SendIntent {
@@ -10,6 +10,15 @@ export interface SendIntent {
   /** As it was when Send was pressed. */
   report: ReportContent | null;
   reportWaitsForVideo: boolean;
+}
+
+export function carriesVideo(intent: SendIntent | undefined, job: VideoJob | undefined): boolean {
+  return isSendable(job) && intent?.jobId === job?.id;
+}
+
+/** False for a report that goes by itself, whatever becomes of the video. */
+export function reportGoesWithVideo(intent: SendIntent | undefined, job: VideoJob | undefined): boolean {
+  return Boolean(intent?.report && intent.reportWaitsForVideo) && carriesVideo(intent, job);
 }
 
 /** What can go now. Null while the intent waits for its video, or has nothing left that could go. */

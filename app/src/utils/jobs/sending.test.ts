@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 
 import { ENCODE_MS } from '../../../../test/stand-ins/EncoderStandIn';
 import { signedInApp } from '../../../../test/stand-ins/TestApp';
+import { switchItem } from '../days/switchItem';
 
 async function sendPressedWhileCompressing() {
   const world = await signedInApp();
@@ -68,6 +69,44 @@ it('sends the report alone when the video fails for good, and the video by itsel
 
   await app.workspace.outbox.retry(localDay());
   await clock.advance(0);
+  expect(app.status()).toBe('Sent');
+});
+
+it('does not send a failed video that was switched off before its retry', async () => {
+  const { app, backend, clock } = await sendPressedWhileCompressing();
+  backend.link.failNext('refused', 'append');
+  await clock.advance(ENCODE_MS);
+  switchItem(app.workspace, localDay(), 'sendVideo', false);
+  await app.workspace.outbox.retry(localDay());
+  await clock.advance(0);
+
+  expect(app.shownJob().title).toBe('Uploaded');
+  expect(submitted(backend)).toEqual(['Report']);
+});
+
+it('takes Send back when the video that the report waits for is replaced', async () => {
+  const { app, backend, clock } = await sendPressedWhileCompressing();
+  await app.addVideo();
+  await clock.advance(ENCODE_MS);
+  expect(submitted(backend)).toEqual([]);
+});
+
+it('still sends a report that was on its way alone when the video is replaced', async () => {
+  const { app, backend, clock } = await sendPressedWhileCompressing();
+  backend.link.isDown = true;
+  await app.workspace.outbox.sendReportNow(localDay());
+  await app.addVideo();
+
+  backend.link.heal();
+  await clock.advance(60_000);
+  expect(submitted(backend)).toEqual(['Report']);
+});
+
+it('learns from a refused report that reports have been switched off', async () => {
+  const { app, backend, clock } = await sendPressedWhileCompressing();
+  backend.platform.profile = { reportEnabled: false };
+  backend.platform.acceptReport = () => ({ ok: false, code: 'reports_disabled', message: 'Switched off' });
+  await clock.advance(ENCODE_MS);
   expect(app.status()).toBe('Sent');
 });
 

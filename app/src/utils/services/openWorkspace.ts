@@ -44,10 +44,9 @@ export async function openWorkspace(
       report && result.report && drafts.settle(date, report.id, result.report),
     ]);
     lastReceipt.setState(receipt, true);
-    // A refused report most often means that a project has closed since the list was fetched.
-    void queries.invalidateQueries({
-      queryKey: result.report?.ok === false ? ['projects'] : ['submitted', date],
-    });
+    // A refusal means that something has changed: a project has closed, or reports were switched off.
+    if (result.report?.ok === false) void refresh();
+    else void queries.invalidateQueries({ queryKey: ['submitted', date] });
   };
   const runner = new JobRunner({ device, platform, uploads, outbox, preferences, onReceipt });
 
