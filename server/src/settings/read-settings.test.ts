@@ -1,5 +1,7 @@
+import { userInfo } from 'node:os';
 import { resolve } from 'node:path';
 
+import pg from 'pg';
 import { expect, test } from 'vitest';
 
 import { readSettings } from './read-settings.ts';
@@ -57,6 +59,18 @@ test('every fault is listed at once, and no value is repeated', () => {
   S3_SECRET_ACCESS_KEY is required
   SMS_FROM is required
   MESSENGER_TEAM_ID is required`);
+});
+
+test.each([
+  [{ DATABASE_URL: 'postgres://localhost/shiftreel' }, userInfo().username],
+  [{ DATABASE_URL: 'postgres:///shiftreel?host=/run/postgresql', USER: 'service' }, 'service'],
+  [{ DATABASE_URL: 'postgres://localhost/shiftreel', PGUSER: 'owner', USER: 'service' }, 'owner'],
+  [{ DATABASE_URL: 'postgres://named@localhost/shiftreel', PGUSER: 'owner' }, 'named'],
+  [{ DATABASE_URL: 'postgres://localhost/shiftreel?user=named', PGUSER: 'owner' }, 'named'],
+])('with %j the database user is %s', (env, user) => {
+  const { databaseUrl } = readSettings({ ...REQUIRED, ...env });
+
+  expect(new pg.Client(databaseUrl)).toMatchObject({ user, database: 'shiftreel' });
 });
 
 test('the public address has no path', () => {

@@ -1,3 +1,4 @@
+import { userInfo } from 'node:os';
 import { join } from 'node:path';
 
 import { z } from 'zod';
@@ -48,6 +49,14 @@ function readGroup<Group>(
   return isOn ? schema.safeParse(env) : { success: true, data: null };
 }
 
+/** As in psql, an address without a user means the system's. The driver only looks at USER, which containers lack. */
+function withDatabaseUser(databaseUrl: string, env: Environment): string {
+  const address = new URL(databaseUrl);
+  if (address.username || address.searchParams.has('user')) return databaseUrl;
+  address.searchParams.set('user', env.PGUSER ?? env.USER ?? userInfo().username);
+  return address.href;
+}
+
 /** Throws one error that lists every wrong setting, and never repeats a value, since many are secret. */
 export function readSettings(environment: Environment): Settings {
   const env = Object.fromEntries(
@@ -58,7 +67,8 @@ export function readSettings(environment: Environment): Settings {
   const sms = readGroup(smsSchema, env);
   const messenger = readGroup(messengerSchema(env.MESSENGER_PROVIDER), env);
   if (base.success && s3.success && sms.success && messenger.success) {
-    return { ...base.data, s3: s3.data, sms: sms.data, messenger: messenger.data };
+    const databaseUrl = withDatabaseUser(base.data.databaseUrl, env);
+    return { ...base.data, databaseUrl, s3: s3.data, sms: sms.data, messenger: messenger.data };
   }
   const issues = [base, s3, sms, messenger].flatMap(({ error }) => error?.issues ?? []);
   throw new InputError(
