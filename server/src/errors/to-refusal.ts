@@ -9,7 +9,7 @@ const SPECIFIC = [
   new Refusal(
     HttpStatus.UNSUPPORTED_MEDIA_TYPE,
     'unsupported_type',
-    'The request has the wrong content type',
+    "Send data as application/json, and a video's bytes as application/octet-stream",
   ),
 ];
 const UNREADABLE = new Refusal(HttpStatus.BAD_REQUEST, 'invalid_request', 'The request could not be read');

@@ -66,6 +66,26 @@ test.each(['/', '/auth/messenger', '/health', '/me', '/nothing'])(
   },
 );
 
+describe('a field without a value counts as left out', () => {
+  test.each(['/auth/messenger?client=&challenge=', '/commits?date=2025-01-06&refresh='])(
+    'in %s',
+    async (path) => {
+      expect((await (await server.signIn()).get(path)).status).toBe(200);
+    },
+  );
+
+  test('in JSON', async () => {
+    const client = await server.signIn();
+
+    const reply = await client.post('/days/2025-01-06/send', {
+      videoFileId: null,
+      report: { id: '1', lines: [] },
+    });
+
+    expect(reply.body).toEqual({ report: { ok: false, code: 'no_lines', message: 'Add at least one line' } });
+  });
+});
+
 describe('an error is JSON with a code and a message', () => {
   const exchange = (body: string, type = 'application/json') =>
     server.nobody.post('/auth/messenger/exchange', Buffer.from(body), { 'content-type': type });
@@ -76,6 +96,8 @@ describe('an error is JSON with a code and a message', () => {
     ['broken JSON', () => exchange('{"code":'), 400, 'invalid_request'],
     ['a body of the wrong shape', () => exchange('[]'), 400, 'invalid_request'],
     ['another content type', () => exchange('<code/>', 'text/xml'), 415, 'unsupported_type'],
+    ['JSON labelled as bytes', () => exchange('{}', 'application/octet-stream'), 415, 'unsupported_type'],
+    ['JSON labelled as text', () => exchange('{}', 'text/plain'), 415, 'unsupported_type'],
   ])('for %s', async (_, call, status, code) => {
     const reply = await call();
 
