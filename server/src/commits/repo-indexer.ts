@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { Repository } from 'typeorm';
+import { z } from 'zod';
 
 import { Settings } from '../settings/settings.ts';
 import { CommitIndex } from './commit-index.ts';
@@ -12,6 +13,9 @@ import { GitError } from './git/run-git.ts';
 import { Repo } from './repo.entity.ts';
 
 const SHA256_LENGTH = 64;
+
+/** A mirror is named after its repository's id. Whatever else is in their folder belongs to somebody else. */
+const isMirror = (name: string): boolean => z.regexes.guid.test(name);
 
 /**
  * The second try is for a passing fault, such as another process fetching into the same mirror. The third starts
@@ -62,7 +66,7 @@ export class RepoIndexer {
   async removeUnusedMirrors(): Promise<void> {
     await mkdir(this.mirrorsDir, { recursive: true });
     // Folders first: a repository that is added meanwhile must not look unused.
-    const unused = new Set(await readdir(this.mirrorsDir));
+    const unused = new Set((await readdir(this.mirrorsDir)).filter(isMirror));
     for (const { id } of await this.repos.find({ select: { id: true } })) unused.delete(id);
     for (const folder of unused) await rm(join(this.mirrorsDir, folder), { recursive: true, force: true });
   }

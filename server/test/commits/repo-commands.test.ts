@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 
 import { describe, expect, it } from 'vitest';
@@ -68,6 +68,16 @@ describe('repos commands', () => {
       code: 1,
       stderr: 'There is no repository named shop.\n',
     });
+  });
+
+  it('remove leaves alone what others keep beside the mirrors', async () => {
+    await addRepo('shop', [work('Shop')]);
+    const adminsOwn = join(await mirrorOf('shop'), '../shop.git');
+    mkdirSync(adminsOwn);
+
+    await server.admin('repos', 'remove', 'shop');
+
+    expect(existsSync(adminsOwn)).toBe(true);
   });
 
   it('tell why a login failed, and show no credentials anywhere', async () => {
