@@ -20,7 +20,7 @@ const DATES = ['authoredAt', 'committedAt'] as const;
 // From the day's earliest start on Earth to its latest end.
 const SELECT_AROUND_DAY = `
   SELECT repos.name AS repo, sha, tree, parent, author, subject,
-    authored_at AS "authoredAt", committed_at AS "committedAt"
+    authored_at AS "authoredAt", committed_at AS "committedAt", indexed_at AS "indexedAt"
   FROM commits JOIN repos ON repos.id = repo_id
   WHERE email = ANY($1)
     AND authored_at >= $2::timestamptz - interval '14 hours' AND authored_at < $2::timestamptz + interval '36 hours'

@@ -13,6 +13,7 @@ const branch = (subjects, round) =>
     author: 'developer@example.com',
     authoredAt: new Date(0),
     committedAt: new Date(round * 1000),
+    indexedAt: new Date(round * 1000),
     subject,
   }));
 

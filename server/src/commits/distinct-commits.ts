@@ -1,6 +1,6 @@
 import type { LoggedCommit } from './git/git-log.ts';
 
-export type IndexedCommit = Omit<LoggedCommit, 'emails'> & { repo: string };
+export type IndexedCommit = Omit<LoggedCommit, 'emails'> & { repo: string; indexedAt: Date };
 
 /** One piece of work: a commit, and the copies that were made of it, oldest first. */
 type Versions = [IndexedCommit, ...IndexedCommit[]];
@@ -8,6 +8,10 @@ type Versions = [IndexedCommit, ...IndexedCommit[]];
 type Likeness = (a: IndexedCommit, b: IndexedCommit) => boolean;
 
 const committedApart: Likeness = (a, b) => a.committedAt.getTime() !== b.committedAt.getTime();
+
+/** An amended commit takes its original's place. Two that were found side by side each began a branch. */
+const areSiblings: Likeness = (a, b) =>
+  a.parent === b.parent && a.indexedAt.getTime() === b.indexedAt.getTime();
 
 /**
  * Git keeps a commit's author and author date in every copy, so only commits that share both are compared.
@@ -21,7 +25,7 @@ const SIGNS_OF_A_COPY: Likeness[] = [
   // Reworded.
   (a, b) => a.repo === b.repo && a.tree === b.tree && a.parent === b.parent,
   // Reworded and changed, at a later time.
-  (a, b) => a.repo === b.repo && committedApart(a, b),
+  (a, b) => a.repo === b.repo && committedApart(a, b) && !areSiblings(a, b),
 ];
 
 /** Each line of history among the commits, from parent to child. Commits of one line are never copies of each other. */

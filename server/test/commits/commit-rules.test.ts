@@ -145,6 +145,16 @@ describe('a copy of a commit', () => {
     ]);
   });
 
+  it('counts once when amended with other content and wording', async () => {
+    const shop = await addRepo('shop', [
+      byOther('Start'),
+      work('Draft', '10:00', { files: { kept: '1', stray: '2' } }),
+    ]);
+    for (const command of [['switch', '--force', 'main'], ['rm', 'stray'], reword]) shop.git(command);
+
+    expect(await messages()).toEqual(['Reworded']);
+  });
+
   it('counts once in a fork', async () => {
     const shop = await addRepo('shop', [work('Shared')]);
     await server.admin('repos', 'add', 'fork', shop.path);
@@ -158,9 +168,10 @@ describe('different commits of one second', () => {
     expect(await messages()).toEqual(['wip', 'wip', 'Done']);
   });
 
-  it('all count on separate branches', async () => {
-    const onBranch = (branch) => work(branch, '10:00', { branch, files: { [branch]: '' } });
-    await addRepo('shop', [byOther('Start'), onBranch('left'), onBranch('right')]);
+  it.each(['10:00', '10:05'])('all count on separate branches, with one committed at %s', async (time) => {
+    const onBranch = (branch, at) =>
+      work(branch, '10:00', { branch, committedAt: `${DAY}T${at}Z`, files: { [branch]: '' } });
+    await addRepo('shop', [byOther('Start'), onBranch('left', '10:00'), onBranch('right', time)]);
     expect((await messages()).sort()).toEqual(['left', 'right']);
   });
 
