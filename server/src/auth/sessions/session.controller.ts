@@ -3,8 +3,6 @@ import { ApiForbiddenResponse, ApiOkResponse, ApiOperation } from '@nestjs/swagg
 import { type Exchange, NOT_LINKED_MESSAGE, type Session } from '@shiftreel/core';
 import { exchangeSchema, notLinkedSchema, sessionSchema } from '@shiftreel/core/wire';
 
-import { Refusal } from '../../errors/refusal.ts';
-import { UserService } from '../../users/user.service.ts';
 import type { SignedInRequest } from '../auth.guard.ts';
 import { CodeService } from '../codes/code.service.ts';
 import { Network } from '../limits/network.decorator.ts';
@@ -15,7 +13,6 @@ import { SessionService } from './session.service.ts';
 export class SessionController {
   constructor(
     private readonly codes: CodeService,
-    private readonly users: UserService,
     private readonly sessions: SessionService,
   ) {}
 
@@ -29,11 +26,7 @@ export class SessionController {
     @Body({ schema: exchangeSchema }) exchange: Exchange,
     @Network() network: string,
   ): Promise<Session> {
-    const account = await this.codes.spend(exchange, network);
-    const user = await this.users.findLinked(account);
-    if (!user)
-      throw new Refusal(HttpStatus.FORBIDDEN, 'not_linked', NOT_LINKED_MESSAGE, { details: { account } });
-    return this.sessions.begin(user);
+    return this.sessions.beginForAccount(await this.codes.spend(exchange, network));
   }
 
   @Post('sign-out')

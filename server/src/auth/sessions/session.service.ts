@@ -1,10 +1,12 @@
-import { Injectable } from '@nestjs/common';
+import { HttpStatus, Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import type { Session } from '@shiftreel/core';
+import { NOT_LINKED_MESSAGE, type Session } from '@shiftreel/core';
 import { LessThan, Repository } from 'typeorm';
 
+import { Refusal } from '../../errors/refusal.ts';
 import { randomToken, sha256 } from '../../secrets/secrets.ts';
 import { User } from '../../users/user.entity.ts';
+import { UserService } from '../../users/user.service.ts';
 import { StoredSession } from './session.entity.ts';
 
 const SESSION_MS = 30 * 24 * 60 * 60 * 1000;
@@ -15,15 +17,22 @@ export class SessionService {
 
   constructor(
     @InjectRepository(StoredSession) private readonly sessions: Repository<StoredSession>,
-    @InjectRepository(User) users: Repository<User>,
+    private readonly users: UserService,
+    @InjectRepository(User) { metadata }: Repository<User>,
   ) {
     // Written once, because every request runs it.
-    const columns = users.metadata.columns.map(
+    const columns = metadata.columns.map(
       ({ databaseName, propertyName }) => `users.${databaseName} AS "${propertyName}"`,
     );
     this.userByTokenSql = `
       SELECT ${columns.join(', ')} FROM users JOIN sessions ON user_id = users.id
       WHERE token_hash = $1 AND expires_at > now() AND active`;
+  }
+
+  async beginForAccount(account: string): Promise<Session> {
+    const user = await this.users.findLinked(account);
+    if (user) return this.begin(user);
+    throw new Refusal(HttpStatus.FORBIDDEN, 'not_linked', NOT_LINKED_MESSAGE, { details: { account } });
   }
 
   async begin(user: User): Promise<Session> {
