@@ -5,6 +5,8 @@ import { readAccount } from './account.ts';
 test.each([
   [' Developer@Example.COM ', 'email', 'developer@example.com'],
   ['mailto:developer@example.com', 'email', 'developer@example.com'],
+  ['R&D@example.com', 'email', 'r&d@example.com'],
+  ['lead@example.xn--p1ai', 'email', 'lead@example.xn--p1ai'],
   ['+1 (202) 555-0143', 'phone', '+12025550143'],
   ['0044 (0)20 7946.0958', 'phone', '+442079460958'],
   ["'+12025550143", 'phone', '+12025550143'],
@@ -17,6 +19,7 @@ test.each([
 test.each([
   '',
   '@developer',
+  'developer@example',
   '2025550143',
   '020 7946 0958',
   '4.42079E+11',

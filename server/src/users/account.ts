@@ -6,7 +6,8 @@ interface Account {
   name: string;
 }
 
-const emailSchema = z.email().max(254);
+// zod's own pattern refuses real addresses, such as r&d@example.com. A domain without a dot is a typo.
+const emailSchema = z.email({ pattern: z.regexes.html5Email }).regex(/@.+\./).max(254);
 
 export function readEmail(text: string): string | null {
   const email = text

@@ -4,6 +4,7 @@ import type { Admin } from '../admin/admin.ts';
 import { addImportCommand } from '../admin/csv/import-command.ts';
 import type { Finding } from '../admin/finding.ts';
 import { parseWith } from '../admin/parse-with.ts';
+import { InputError } from '../errors/input-error.ts';
 import { userRowSchema } from './user-cells.ts';
 import type { UserChange } from './user-changes.ts';
 import type { User } from './user.entity.ts';
@@ -72,6 +73,8 @@ export function addUserCommands(program: Command, admin: Admin): void {
 
   withDetails(forOne('update', "change a person's details")).action(
     async (email: string, details: Details) => {
+      if (Object.keys(details).length === 0)
+        throw new InputError('Say what to change. See "users update --help".');
       await (await users()).update({ email, ...details });
       admin.print(`Updated ${email}.`);
     },

@@ -143,6 +143,7 @@ describe('one person', () => {
   test.each([
     ['add dev@example.com --name Twin', 'dev@example.com exists already'],
     ['add qa@example.com', 'qa@example.com is new and needs a name'],
+    ['update dev@example.com', 'Say what to change'],
     ['update qa@example.com --name Tester', 'Nobody has the address qa@example.com'],
     ['update dev@example.com --managers lead', 'It must be an e-mail address, but is "lead"'],
   ])('users %s is refused', async (line, message) => {
