@@ -44,6 +44,8 @@ async function* csvChunks(transaction: EntityManager, dialect: CsvDialect): Asyn
 }
 
 async function* batches(transaction: EntityManager): AsyncGenerator<ExportRow[]> {
-  const fetchBatch = (): Promise<ExportRow[]> => transaction.query(NEXT_LINES);
+  // The driver's array lingers until a full garbage collection. Moving the rows out lets them go at once.
+  const fetchBatch = async (): Promise<ExportRow[]> =>
+    (await transaction.query<ExportRow[]>(NEXT_LINES)).splice(0);
   for (let rows = await fetchBatch(); rows.length > 0; rows = await fetchBatch()) yield rows;
 }
