@@ -34,6 +34,11 @@ test('Home, its sheets and a sent day are accessible', async ({ app, api, page }
   await page.getByText('Partly sent').click();
   await expectAccessible(page.getByText('Planning'));
   await expectAccessibleDialog(app, 'Send again', /^Already submitted/);
+
+  await app.button('Edit report').click();
+  await app.button('Remove line').click();
+  await expectAccessible(app.button('Discard changes'));
+  await expectAccessibleDialog(app, 'Discard changes', 'Discard your changes?');
 });
 
 test('the way of a video is accessible', async ({ app, page }) => {
@@ -56,6 +61,8 @@ test('the way of a video is accessible', async ({ app, page }) => {
   await expectAccessibleDialog(app, 'Cancel video', 'Cancel this video?');
   await app.button('Back').click();
   await expectAccessible(app.button('Profile'));
+  await app.pickVideo(clipPath('tiny'));
+  await expectAccessibleDialog(app, 'Compress', "Replace this day's video?");
 });
 
 test('the way of a report is accessible', async ({ app, page, report, commitUsualDay }) => {

@@ -33,14 +33,14 @@ export function SizeInput({ form, invalid, onChange }: SizeInputProps): ReactNod
   const type = (text: string): void => onChange({ [name]: text });
   return (
     <Line $gap={12}>
-      <Flexible width={160}>
+      <Flexible width={160} grow={4}>
         {form.mode === 'Percent' ? (
           <PercentSlider text={form.percent} onChange={type} />
         ) : (
           <Text aria-hidden>{label}</Text>
         )}
       </Flexible>
-      <Flexible width={96}>
+      <Flexible width={104}>
         <TextField
           label={label}
           value={form[name]}
@@ -81,6 +81,7 @@ function PercentSlider({ text, onChange }: { text: string; onChange: (text: stri
 }
 
 const Line = styled(Spread)`
+  align-content: center;
   min-height: 52px;
   padding-left: 4px;
 `;

@@ -14,7 +14,7 @@ export function HeldVideoBanner(): ReactNode {
   return (
     <Banner
       icon={Video}
-      text="A video is waiting for its size"
+      text="You were setting up a video"
       action={{ label: 'Resume', onPress: () => navigation.navigate('Compression', { date }) }}
     />
   );

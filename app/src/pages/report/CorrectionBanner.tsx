@@ -18,7 +18,7 @@ export const CorrectionBanner = memo(function CorrectionBanner({ date }: { date:
     <>
       <Banner
         icon={Pencil}
-        text="Changed since you sent it"
+        text="Edited after sending"
         action={{ label: 'Discard changes', onPress: () => setIsAsking(true) }}
       />
       {isAsking && (

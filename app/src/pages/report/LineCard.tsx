@@ -33,7 +33,7 @@ export const LineCard = memo(function LineCard(props: LineCardProps): ReactNode 
     <Frame role="group" aria-label={`Line ${number}`}>
       <LineHeader id={id} source={line.source} commits={commits} editor={editor} />
       {/* A form of its own, or Chromium's autofill reads every field of the page after each key. */}
-      <View role="form">
+      <View role="form" aria-label={`Work on line ${number}`}>
         <TextField
           kind="paragraph"
           label="Description"

@@ -60,5 +60,8 @@ export function coloursFrom(seed: string, scheme: Scheme): Colours {
     role,
     hexFromArgb(palettes[palette].tone(scheme === 'light' ? light : dark)),
   ]);
-  return { ...(Object.fromEntries(roles) as Record<ColourRole, string>), scrim: '#00000080' };
+  return {
+    ...(Object.fromEntries(roles) as Record<ColourRole, string>),
+    scrim: scheme === 'light' ? '#00000073' : '#000000b3',
+  };
 }
