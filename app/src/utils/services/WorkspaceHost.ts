@@ -9,9 +9,15 @@ import { openWorkspace } from './openWorkspace';
 import { runWorkspace } from './runWorkspace';
 import type { Workspace } from './Workspace';
 
+/** The device could not read the user's records. */
+export interface OpeningFailure {
+  retry: () => void;
+}
+
 /** Keeps open the workspace of whoever is signed in. The end of a session pauses its jobs where they are. */
 export class WorkspaceHost {
   readonly current = createStore<Workspace | null | undefined>(() => undefined);
+  readonly failure = createStore<OpeningFailure | null>(() => null);
   private lifetime = new AbortController();
   private opening: Promise<void> = Promise.resolve();
   private running: Promise<void> = Promise.resolve();
@@ -40,7 +46,12 @@ export class WorkspaceHost {
     this.lifetime.abort();
     this.lifetime = new AbortController();
     this.current.setState(session === null ? null : undefined, true);
-    if (session) this.opening = this.open(session, this.lifetime.signal);
+    this.failure.setState(null, true);
+    if (!session) return;
+    const { signal } = this.lifetime;
+    this.opening = this.open(session, signal).catch(() => {
+      if (!signal.aborted) this.failure.setState({ retry: () => this.switchTo(session) }, true);
+    });
   }
 
   private async open(session: Session, signal: AbortSignal): Promise<void> {

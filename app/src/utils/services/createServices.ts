@@ -9,7 +9,7 @@ import { Saver } from '../storage/Saver';
 import { sweepFiles } from '../videos/sweepFiles';
 import { VideoIntake } from '../videos/VideoIntake';
 import type { Workspace } from './Workspace';
-import { WorkspaceHost } from './WorkspaceHost';
+import { type OpeningFailure, WorkspaceHost } from './WorkspaceHost';
 
 export interface Services {
   device: Device;
@@ -18,6 +18,7 @@ export interface Services {
   intake: VideoIntake;
   /** Null while signed out, and undefined while that is not known yet. */
   workspace: Watchable<Workspace | null | undefined>;
+  openingFailure: Watchable<OpeningFailure | null>;
 }
 
 /** Starts the app without its screens, since the system also launches it in the background to finish work. */
@@ -43,5 +44,5 @@ export function createServices(device: Device, backend: Backend): Services {
   });
   device.background.onWake(() => started.then(() => host.finishWork()));
 
-  return { device, saver, auth, intake, workspace: host.current };
+  return { device, saver, auth, intake, workspace: host.current, openingFailure: host.failure };
 }
