@@ -29,9 +29,10 @@ const ICONS: Record<string, Icon> = {
 
 const markSvg = readFileSync(assetPath('mark.svg'), 'utf8');
 const browser = await chromium.launch({ executablePath: chromiumPath() });
+const page = await browser.newPage();
 
 for (const [name, { pixels, mark, ground = 'none', corners = '0' }] of Object.entries(ICONS)) {
-  const page = await browser.newPage({ viewport: { width: pixels, height: pixels } });
+  await page.setViewportSize({ width: pixels, height: pixels });
   await page.setContent(`
     <style>
       div { position: fixed; inset: 0; color: white; background: ${ground}; border-radius: ${corners} }
