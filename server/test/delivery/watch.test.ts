@@ -97,6 +97,7 @@ describe('the video', () => {
     [{ range: 'bytes=0-0' }, 206, 0, 1],
     [{ range: 'bytes=100-199' }, 206, 100, 200],
     [{ range: 'bytes=-50' }, 206, size - 50, size],
+    [{ range: 'bytes=-99999999' }, 200, 0, size],
     [{ range: 'bytes=100-99999999' }, 206, 100, size],
     [{ range: 'bytes=0-9,50-59' }, 200, 0, size],
     [{ range: 'bytes=100-', 'if-range': '"another video"' }, 200, 0, size],

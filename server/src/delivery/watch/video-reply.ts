@@ -49,6 +49,8 @@ export function videoReply(
 
 /** Null asks for the whole video, which HTTP allows as the answer to a malformed range or to several. */
 function requestedPart(header: string, sizeBytes: number): Span | null {
+  // range-parser refuses a tail that is longer than the file, where HTTP wants all of it.
+  if (Number(/^bytes=-(\d+)$/.exec(header)?.[1]) > sizeBytes) return null;
   const ranges = parseRange(sizeBytes, header, { combine: true });
   if (ranges === UNSATISFIABLE) throw rangeOutsideVideo(sizeBytes);
   if (!Array.isArray(ranges) || ranges.type !== 'bytes') return null;
