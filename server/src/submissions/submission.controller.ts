@@ -2,9 +2,7 @@ import { Body, Controller, Get, HttpCode, HttpStatus, Param, Post, Query } from 
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import {
   type Day,
-  dayIn,
   type DayRange,
-  isFutureDay,
   type ReportInForce,
   type SendRequest,
   type SendResult,
@@ -78,9 +76,6 @@ export class SubmissionController {
     @Param('date', { schema: daySchema }) date: Day,
     @Body({ schema: sendRequestSchema }) request: SendRequest,
   ): Promise<SendResult> {
-    if (isFutureDay(date, dayIn(timeZone))) {
-      throw new Refusal(HttpStatus.BAD_REQUEST, 'future_date', 'Nothing can be sent for a future date');
-    }
     return this.sender.send(user.id, date, timeZone, request);
   }
 }

@@ -1,7 +1,8 @@
-import { Injectable } from '@nestjs/common';
-import type { Day, SendRequest, SendResult } from '@shiftreel/core';
+import { HttpStatus, Injectable } from '@nestjs/common';
+import { type Day, dayIn, isFutureDay, type SendRequest, type SendResult } from '@shiftreel/core';
 import { DataSource } from 'typeorm';
 
+import { Refusal } from '../../errors/refusal.ts';
 import { Queue } from '../../queue/queue.ts';
 import { VideoFileService } from '../../uploads/video-file.service.ts';
 import { User } from '../../users/user.entity.ts';
@@ -21,7 +22,10 @@ export class SendService {
   ) {}
 
   /** One person's sends take turns, so the later of two racing requests finds its items stored. */
-  send(userId: string, day: Day, timeZone: string, request: SendRequest): Promise<SendResult> {
+  async send(userId: string, day: Day, timeZone: string, request: SendRequest): Promise<SendResult> {
+    if (isFutureDay(day, dayIn(timeZone))) {
+      throw new Refusal(HttpStatus.BAD_REQUEST, 'future_date', 'Nothing can be sent for a future date');
+    }
     return this.database.transaction(async (transaction) => {
       const user = await transaction.findOneOrFail(User, {
         where: { id: userId },
