@@ -1,7 +1,8 @@
-import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
+import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 
 /** A git repository whose commits go into reports. */
 @Entity('repos')
+@Index('repos_lower_idx', { synchronize: false })
 export class Repo {
   @PrimaryGeneratedColumn('uuid')
   id!: string;

@@ -1,9 +1,11 @@
-import { Column, Entity, JoinColumn, ManyToOne, PrimaryGeneratedColumn } from 'typeorm';
+import { Column, Entity, Index, JoinColumn, ManyToOne, PrimaryGeneratedColumn, Unique } from 'typeorm';
 
 import { Submission } from '../submissions/submission.entity.ts';
 
 /** One submission, addressed to one manager. */
 @Entity('deliveries')
+@Unique(['submissionId', 'recipient'])
+@Index(['dueAt'], { where: 'due_at IS NOT NULL' })
 export class Delivery {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
@@ -19,11 +21,11 @@ export class Delivery {
   recipient!: string;
 
   /** When the next attempt may begin. Null while no mail is owed. */
-  @Column('timestamptz', { nullable: true })
+  @Column('timestamptz', { nullable: true, default: () => 'now()' })
   dueAt!: Date | null;
 
   /** Failed attempts at the mail that is owed. */
-  @Column('integer')
+  @Column('integer', { default: 0 })
   failures!: number;
 
   @Column('text', { nullable: true })

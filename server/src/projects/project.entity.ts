@@ -1,6 +1,7 @@
-import { Column, Entity, PrimaryColumn } from 'typeorm';
+import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
 
 @Entity('projects')
+@Index('projects_lower_idx', { synchronize: false })
 export class Project {
   /** The accounting code, which the API gives as the project's id. */
   @PrimaryColumn('text')

@@ -1,11 +1,24 @@
 import type { Day } from '@shiftreel/core';
-import { Column, Entity, JoinColumn, OneToMany, OneToOne, PrimaryGeneratedColumn } from 'typeorm';
+import {
+  Column,
+  Entity,
+  ForeignKey,
+  Index,
+  JoinColumn,
+  OneToMany,
+  OneToOne,
+  PrimaryGeneratedColumn,
+  Unique,
+} from 'typeorm';
 
+import { User } from '../users/user.entity.ts';
 import { StoredLine } from './report-line.entity.ts';
 import { Submission } from './submission.entity.ts';
 
 /** One revision of a day's report. Its content never changes: a correction is the next revision. */
 @Entity('reports')
+@Unique(['userId', 'clientId'])
+@Index('reports_in_force', ['day', 'userId'], { unique: true, where: 'superseded_at IS NULL' })
 export class Report {
   @PrimaryGeneratedColumn('identity', { generatedIdentity: 'ALWAYS' })
   id!: number;
@@ -19,6 +32,7 @@ export class Report {
 
   /** This and `day` repeat the submission's, so that an index can allow one report in force per day. */
   @Column('uuid')
+  @ForeignKey(() => User)
   userId!: string;
 
   @Column('date')

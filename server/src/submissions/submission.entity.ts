@@ -1,10 +1,13 @@
 import type { Day } from '@shiftreel/core';
-import { Column, Entity, JoinColumn, ManyToOne, PrimaryGeneratedColumn } from 'typeorm';
+import { Column, Entity, ForeignKey, Index, JoinColumn, ManyToOne, PrimaryGeneratedColumn } from 'typeorm';
 
+import { Upload } from '../uploads/upload.entity.ts';
 import { User } from '../users/user.entity.ts';
 
 /** What one Send stored: a video, a report or both. Each manager gets one mail for it. */
 @Entity('submissions')
+@Index(['userId', 'day'])
+@Index(['userId'], { where: 'NOT forwarded' })
 export class Submission {
   @PrimaryGeneratedColumn('identity', { generatedIdentity: 'ALWAYS' })
   id!: number;
@@ -19,7 +22,8 @@ export class Submission {
   @Column('date')
   day!: Day;
 
-  @Column('uuid', { nullable: true })
+  @Column('uuid', { nullable: true, unique: true })
+  @ForeignKey(() => Upload)
   videoId!: string | null;
 
   @Column('timestamptz')

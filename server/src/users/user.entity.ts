@@ -1,12 +1,13 @@
-import { Column, CreateDateColumn, Entity, PrimaryGeneratedColumn } from 'typeorm';
+import { Column, CreateDateColumn, Entity, PrimaryGeneratedColumn, Unique } from 'typeorm';
 
 /** An employee. Every e-mail address here is in lower case. */
 @Entity('users')
+@Unique(['messenger'], { deferrable: 'INITIALLY DEFERRED' })
 export class User {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
 
-  @Column('text')
+  @Column('text', { unique: true })
   email!: string;
 
   @Column('text')

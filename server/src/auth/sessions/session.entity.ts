@@ -1,4 +1,6 @@
-import { Column, Entity, PrimaryColumn } from 'typeorm';
+import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+
+import { User } from '../../users/user.entity.ts';
 
 @Entity('sessions')
 export class StoredSession {
@@ -6,6 +8,8 @@ export class StoredSession {
   tokenHash!: string;
 
   @Column('uuid')
+  @ForeignKey(() => User)
+  @Index()
   userId!: string;
 
   @Column('timestamptz')

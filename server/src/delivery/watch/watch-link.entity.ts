@@ -1,4 +1,4 @@
-import { Column, Entity, JoinColumn, ManyToOne, PrimaryColumn } from 'typeorm';
+import { Column, Entity, Index, JoinColumn, ManyToOne, PrimaryColumn } from 'typeorm';
 
 import { Delivery } from '../delivery.entity.ts';
 
@@ -9,9 +9,10 @@ export class WatchLink {
   tokenHash!: string;
 
   @Column('uuid')
+  @Index()
   deliveryId!: string;
 
-  @ManyToOne(() => Delivery)
+  @ManyToOne(() => Delivery, { onDelete: 'CASCADE' })
   @JoinColumn({ name: 'delivery_id' })
   delivery!: Delivery;
 
