@@ -33,11 +33,11 @@ test('a video dropped while signed out waits through sign-in, then asks for its 
 
   const [yesterday, future] = [addDays(localDay(), -1), addDays(localDay(), 2)];
   const date = page.getByLabel('Date', { exact: true });
-  await date.fill(yesterday);
   await date.fill(future);
-  await date.blur();
-  await expect(date).toHaveValue(yesterday);
+  await expect(page.getByText('Choose today or an earlier day')).toBeVisible();
+  await expect(app.button('Continue')).toBeDisabled();
 
+  await date.fill(yesterday);
   await app.button('Continue').click();
   await expect(page).toHaveURL(`/day/${yesterday}/video`);
   await expect(app.prediction).toContainText('180 × 320');

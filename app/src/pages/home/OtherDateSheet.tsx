@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { Sheet, SheetBody } from '../../components/Sheet';
+import { dateFault } from '../../utils/days/dateFault';
 import { DayPicker } from '../shared/DayPicker';
 
 interface OtherDateSheetProps {
@@ -21,7 +22,7 @@ export function OtherDateSheet({ today, onChoose, onClose }: OtherDateSheetProps
     <Sheet title="Other date" onClose={onClose}>
       <SheetBody>
         <DayPicker value={date} onChange={setDate} />
-        <Button label="Open day" onPress={open} />
+        <Button label="Open day" disabled={dateFault(date, today) !== null} onPress={open} />
       </SheetBody>
     </Sheet>
   );

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Page } from '../../components/Page';
 import { PageBody } from '../../components/PageBody';
 import { PageHeader } from '../../components/PageHeader';
+import { dateFault } from '../../utils/days/dateFault';
 import { useToday } from '../../utils/days/useToday';
 import type { PageProps } from '../../utils/navigation/Routes';
 import { useServices } from '../../utils/services/ServicesContext';
@@ -17,7 +18,8 @@ import { VideoPreview } from '../shared/VideoPreview';
 
 export function SharePage({ navigation }: PageProps<'Share'>): ReactNode {
   const { intake } = useServices();
-  const [date, setDate] = useState(useToday());
+  const today = useToday();
+  const [date, setDate] = useState(today);
   const givenDate = useHeldVideo()?.date;
   const held = usePageVideo(null, () => {
     if (!givenDate) navigation.goBack();
@@ -38,7 +40,11 @@ export function SharePage({ navigation }: PageProps<'Share'>): ReactNode {
         </Card>
       </PageBody>
       <Footer>
-        <Button label="Continue" onPress={() => void intake.setDate(date)} />
+        <Button
+          label="Continue"
+          disabled={dateFault(date, today) !== null}
+          onPress={() => void intake.setDate(date)}
+        />
       </Footer>
     </Page>
   );

@@ -18,7 +18,9 @@ export interface DateFieldProps {
   label: string;
   value: Day;
   latest: Day;
-  onChange: (date: Day) => void;
+  invalid: boolean;
+  /** Where a date is typed, it can be unfinished or later than `latest`. */
+  onChange: (date: string) => void;
 }
 
 /** All that the app needs of the phone or the browser. It holds no rules: those live in the callers. */
