@@ -15,12 +15,18 @@ const hangEncoder = (page: Page) =>
     await route.fulfill({ contentType: 'text/javascript', body });
   });
 
-test('an unusable file gets a message that names the cause, and leaves nothing behind', async ({
+test('a video that cannot be taken in gets a message that names the cause, and leaves nothing behind', async ({
   app,
   page,
   context,
   site,
 }) => {
+  await page.route('**/video-*.js', (route) => route.abort());
+  await app.pickVideo(clipPath('tiny'));
+  await expect(page.getByText('A connection is needed first')).toBeVisible();
+  await app.button('OK').click();
+  await page.unrouteAll();
+
   const devTools = await context.newCDPSession(page);
   await devTools.send('Storage.overrideQuotaForOrigin', { origin: site.url, quotaSize: MB });
   const files = {

@@ -2,6 +2,8 @@ export type DeviceFault =
   /** Access to the gallery was refused. */
   | 'permission'
   | 'noSpace'
+  /** The browser could not fetch its video code. */
+  | 'offline'
   | 'empty'
   /** The file cannot be read as a video, or has no picture. */
   | 'notVideo'

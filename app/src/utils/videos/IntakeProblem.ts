@@ -18,6 +18,10 @@ const PROBLEMS: Partial<Record<DeviceFault, IntakeProblem>> = {
     title: 'Not enough free space',
     message: 'Shiftreel keeps a copy of the video until it is sent. Free some space and pick it again.',
   },
+  offline: {
+    title: 'A connection is needed first',
+    message: 'This browser has yet to fetch what it needs to read videos. Pick it again once you are online.',
+  },
   empty: {
     title: 'This file is empty',
     message: 'The recording may not have been saved. Pick another video.',

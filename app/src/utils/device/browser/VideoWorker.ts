@@ -1,3 +1,4 @@
+import { DeviceError } from '../DeviceError';
 import type { CompressNews } from './worker/compress';
 import type { Reply, Request, VideoTasks } from './worker/video.worker';
 
@@ -29,11 +30,15 @@ export class VideoWorker {
       this.spare = null;
 
       const listening = new AbortController();
-      const fail = (cause: unknown): void => {
+      const stop = (error: Error): void => {
         listening.abort();
         thread.terminate();
-        reject(new Error(`The video worker could not ${name}`, { cause }));
+        reject(error);
       };
+      const fail = (cause: unknown): void => stop(new Error(`The video worker could not ${name}`, { cause }));
+      // A script that could not be fetched gives a plain event.
+      const onError = (event: Event): void =>
+        event instanceof ErrorEvent ? fail(event.message) : stop(new DeviceError('offline'));
       const receive = ({ data: reply }: MessageEvent<Reply<Name>>): void => {
         if (reply.type === 'news') onNews?.(reply.news);
         else if (reply.type === 'failed') fail(reply.error);
@@ -44,7 +49,7 @@ export class VideoWorker {
         }
       };
       signal?.addEventListener('abort', () => fail(signal.reason), listening);
-      thread.addEventListener('error', (event) => fail(event.message), listening);
+      thread.addEventListener('error', onError, listening);
       thread.addEventListener('message', receive, listening);
       thread.postMessage({ name, input } satisfies Request);
     });
