@@ -77,17 +77,20 @@ test('Share-in and Compression setup keep their video through a reload, and Back
   await expect(app.button('Resume')).toBeHidden();
 });
 
-test('a double tap on Compress opens Day and sends nothing, and Back from there skips the setup', async ({
+test('a double tap on Continue or Compress takes one step, and Back from Day skips the setup', async ({
   app,
   page,
 }) => {
-  await app.pickVideo(clipPath('tiny'));
-  await app.prediction.waitFor();
+  await app.dropFiles(clipPath('tiny'));
+  await page.getByText('Original size').waitFor();
   await page.clock.pauseAt(Date.now() + 60_000);
-  await app.button('Compress').click();
-  await app.button('Send video only').waitFor();
-  await page.mouse.down();
-  await page.mouse.up();
+  for (const [tapped, next] of Object.entries({ Continue: 'Compress', Compress: 'Send video only' })) {
+    await app.button(tapped).click();
+    await app.button(next).waitFor();
+    await page.mouse.down();
+    await page.mouse.up();
+    await page.clock.runFor(1000);
+  }
   await page.clock.resume();
 
   await expect(app.videoSection).toContainText('Uploaded');

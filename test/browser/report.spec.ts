@@ -3,7 +3,7 @@ import { localDay } from '@shiftreel/core';
 import { expect, FAILED_REQUEST } from './fixtures.ts';
 import { daysAgo, sendReport, test } from './support/reports.ts';
 
-test('an untouched draft follows new commits, and a touched one announces them', async ({
+test('an untouched draft follows new commits, a touched one announces them, and Undo loses none', async ({
   app,
   page,
   report,
@@ -23,6 +23,10 @@ test('an untouched draft follows new commits, and a touched one announces them',
   await expect(report.descriptions).toHaveCount(1);
   await app.button('Add to report').click();
   await expect(report.descriptions.last()).toHaveValue('PAY-7 Round totals');
+  await expect(report.hours(1)).toHaveValue('3 h');
+
+  for (const name of ['Remove line', 'Remove line', 'Undo', 'Undo']) await app.button(name).first().click();
+  await expect(report.descriptions).toHaveCount(2);
   await expect(report.hours(1)).toHaveValue('3 h');
 });
 

@@ -21,8 +21,16 @@ export const LineHeader = memo(function LineHeader({
 }: LineHeaderProps): ReactNode {
   const notices = useNotices();
   const repositories = [...new Set(commits.map(({ repo }) => repo))].join(', ');
-  const remove = (): void =>
-    notices.setState({ notice: { text: 'Line removed', undo: editor.removeLine(id) } });
+  const remove = (): void => {
+    const { notice: earlier } = notices.getState();
+    const restore = editor.removeLine(id);
+    // A double tap also removes the line that moved up, so each Undo offers the one before it.
+    const undo = (): void => {
+      restore();
+      if (earlier?.undo) notices.setState({ notice: earlier });
+    };
+    notices.setState({ notice: { text: 'Line removed', undo } });
+  };
   return (
     <Row $gap={12}>
       <Fill>

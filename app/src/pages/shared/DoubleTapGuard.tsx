@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 
 const DOUBLE_TAP_MS = 350;
 
-/** Send stands where Compress and Ready stood. Laid over it, this catches the second half of a double tap on those. */
+/** A page's main button stands where the last page's stood. This catches the second half of a double tap. */
 export function DoubleTapGuard(): ReactNode {
   const [hasJustOpened, setHasJustOpened] = useState(true);
   useFocusEffect(
