@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Minimize2 } from '../../components/icons';
 import { useDay } from '../../utils/days/useDay';
+import { carriesVideo } from '../../utils/jobs/SendIntent';
 import { isSendable } from '../../utils/jobs/VideoJob';
 import type { CompressionSetup } from '../../utils/videos/useCompressionSetup';
 
@@ -30,7 +31,7 @@ export function CompressButton({ date, busy, start }: CompressButtonProps): Reac
       {isAsking && (
         <Dialog
           title="Replace this day's video?"
-          text={`The video you picked earlier isn't sent yet. This one takes its place${intent ? ', and you press Send again' : ''}.`}
+          text={`The video you picked earlier isn't sent yet. This one takes its place${carriesVideo(intent, job) ? ', and you press Send again' : ''}.`}
           confirm={{ label: 'Replace', onPress: compress }}
           destructive
           onClose={() => setIsAsking(false)}

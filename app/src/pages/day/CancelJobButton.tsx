@@ -4,14 +4,15 @@ import { Dialog } from '../../components/Dialog';
 import { IconButton } from '../../components/IconButton';
 import { X } from '../../components/icons';
 import type { DayFacts } from '../../utils/days/DayFacts';
-import { pendingItems } from '../../utils/days/planSend';
+import { reportGoesWithVideo } from '../../utils/jobs/SendIntent';
 import { useWorkspace } from '../../utils/services/WorkspaceContext';
 
 export function CancelJobButton({ day }: { day: DayFacts }): ReactNode {
   const { outbox } = useWorkspace();
   const [isAsking, setIsAsking] = useState(false);
-  const reportWaits = pendingItems(day).report;
-  const cancel = (sendReport: boolean): void => void outbox.cancel(day.date, { sendReport });
+  const reportWaits = day.reportEnabled && reportGoesWithVideo(day.intent, day.job);
+  const cancel = (): void => void outbox.cancelVideo(day.date);
+  const sendReport = (): void => void outbox.cancel(day.date, { sendReport: true });
   return (
     <>
       <IconButton label="Cancel video" icon={X} onPress={() => setIsAsking(true)} />
@@ -23,9 +24,9 @@ export function CancelJobButton({ day }: { day: DayFacts }): ReactNode {
               ? 'The report is waiting to go with it. You can hold both back, or send the report without the video.'
               : "It won't be sent. Your original recording stays where it is."
           }
-          confirm={{ label: reportWaits ? 'Cancel both' : 'Cancel video', onPress: () => cancel(false) }}
+          confirm={{ label: reportWaits ? 'Cancel both' : 'Cancel video', onPress: cancel }}
           destructive
-          alternative={reportWaits ? { label: 'Send report now', onPress: () => cancel(true) } : undefined}
+          alternative={reportWaits ? { label: 'Send report now', onPress: sendReport } : undefined}
           closeLabel="Keep video"
           onClose={() => setIsAsking(false)}
         />

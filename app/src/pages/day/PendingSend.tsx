@@ -4,6 +4,7 @@ import { Banner } from '../../components/Banner';
 import { Clock } from '../../components/icons';
 import { TextButton } from '../../components/TextButton';
 import type { DayFacts } from '../../utils/days/DayFacts';
+import { pendingItems } from '../../utils/days/planSend';
 import { dueRequest } from '../../utils/jobs/SendIntent';
 import { useProgress } from '../../utils/jobs/useProgress';
 import { useWorkspace } from '../../utils/services/WorkspaceContext';
@@ -25,7 +26,7 @@ export function PendingSend({ day, hint }: { day: DayFacts; hint: string | null 
       text={reason}
       action={{ label: 'Withdraw', onPress: () => void outbox.withdraw(date) }}
     >
-      {waitsForVideo && intent?.report && (
+      {waitsForVideo && pendingItems(day).report && (
         <TextButton
           label="Send report now"
           ink="onPrimaryContainer"

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { formatHours, totalHours } from '@shiftreel/core';
 import type { ReactNode } from 'react';
 
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Heading } from '../../components/Heading';
 import { Divider, Overhang, Spread } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import type { DayFacts } from '../../utils/days/DayFacts';
+import { hasChangedSinceSend } from '../../utils/days/planSend';
 import type { Navigator } from '../../utils/navigation/Routes';
 import { explainNoLines } from '../../utils/report/explainNoLines';
 import type { ReportOfDay } from '../../utils/report/useReport';
@@ -38,6 +40,9 @@ export function ReportSection({ day, report }: { day: DayFacts; report: ReportOf
           <ReportLines lines={lines} projects={projects.byId} />
           <ReportStanding day={day} open={open} onEdit={edit} />
         </>
+      )}
+      {hasChangedSinceSend(day) && (
+        <Banner text="The report goes as it was when you pressed Send, without these changes" />
       )}
       {open && <NewCommitsBanner open={open} />}
       <Divider />

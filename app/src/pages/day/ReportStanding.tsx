@@ -5,7 +5,6 @@ import { Button } from '../../components/Button';
 import { Check, Pencil, WandSparkles } from '../../components/icons';
 import { Remark } from '../../components/Remark';
 import type { DayFacts } from '../../utils/days/DayFacts';
-import { pendingItems } from '../../utils/days/planSend';
 import { sendDay } from '../../utils/days/sendDay';
 import { describeGaps } from '../../utils/report/reportGaps';
 import type { OpenReport } from '../../utils/report/useReport';
@@ -32,14 +31,10 @@ export function ReportStanding({ day, open, onEdit }: ReportStandingProps): Reac
   if (status.state === 'Failed' && !gaps) return <Banner tone="error" text={status.message} action={retry} />;
   if (status.state === 'Ready' && !gaps) return <Remark kind="done" text="Ready" />;
 
-  const isDraft = status.state === 'Draft';
   return (
     <>
-      <Remark kind={isDraft ? 'lacking' : 'error'} text={gaps || 'Not marked Ready yet'} />
+      <Remark kind={status.state === 'Draft' ? 'lacking' : 'error'} text={gaps || 'Not marked Ready yet'} />
       <NextStep open={open} onEdit={onEdit} />
-      {isDraft && pendingItems(day).report && (
-        <Banner text="The report goes as it was when you pressed Send, without these changes" />
-      )}
     </>
   );
 }
