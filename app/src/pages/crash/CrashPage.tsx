@@ -20,7 +20,7 @@ export function CrashPage({ onRestart }: { onRestart: () => void }): ReactNode {
             Something went wrong
           </Heading>
           <Text $ink="onSurfaceVariant">
-            Shiftreel could not show this screen. Your drafts are kept, and uploads carry on.
+            Shiftreel could not show this screen. Your drafts and videos are kept.
           </Text>
         </Message>
       </PageBody>

@@ -30,7 +30,7 @@ export function DayList({ today, onOpen }: { today: Day; onOpen: (date: Day) => 
 
   return (
     <FlatList
-      data={isEmpty || isLoading ? [] : dates}
+      data={dates}
       keyExtractor={(date) => date}
       renderItem={({ item: date }) => <DayCard date={date} heading={headings.get(date)} onOpen={onOpen} />}
       ListHeaderComponent={

@@ -11,6 +11,7 @@ import type { Routes } from '../../utils/navigation/Routes';
 import { useServices } from '../../utils/services/ServicesContext';
 import { WorkspaceContext } from '../../utils/services/WorkspaceContext';
 import { CompressionPage } from '../compression/CompressionPage';
+import { CrashPage } from '../crash/CrashPage';
 import { DayPage } from '../day/DayPage';
 import { HomePage } from '../home/HomePage';
 import { ReportPage } from '../report/ReportPage';
@@ -33,12 +34,14 @@ const byDate = ({ params }: { params: { date: Day } }): Day => params.date;
 export function Navigation(): ReactNode {
   const services = useServices();
   const workspace = useStore(services.workspace);
+  const failure = useStore(services.openingFailure);
   const { ground } = useTheme().colours;
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }),
     [ground],
   );
 
+  if (failure) return <CrashPage onRestart={failure.retry} />;
   if (workspace === undefined) return null;
   return (
     <NavigationContainer
