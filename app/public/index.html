@@ -11,6 +11,7 @@
     <meta name="theme-color" content="#f2f4f2" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#101413" media="(prefers-color-scheme: dark)" />
     <title>%WEB_TITLE%</title>
+    <link rel="stylesheet" href="/brand/wght.css" />
     <style>
       html,
       body,

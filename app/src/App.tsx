@@ -5,6 +5,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
+import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
 
@@ -12,14 +13,12 @@ import { CrashBoundary } from './pages/crash/CrashBoundary';
 import { Navigation } from './pages/navigation/Navigation';
 import type { Services } from './utils/services/createServices';
 import { ServicesContext } from './utils/services/ServicesContext';
-import { FONTS } from './utils/theme/typography';
 import { useDeviceTheme } from './utils/theme/useDeviceTheme';
 
-const FONT_FILES = {
-  [FONTS.regular]: Inter_400Regular,
-  [FONTS.semiBold]: Inter_600SemiBold,
-  [FONTS.bold]: Inter_700Bold,
-};
+const FONT_FILES = Platform.select({
+  web: {},
+  default: { Inter_400Regular, Inter_600SemiBold, Inter_700Bold },
+});
 
 export function App({ services }: { services: Services }): ReactNode {
   const theme = useDeviceTheme(services.device);

@@ -74,7 +74,7 @@ const INPUTS = {
     max-height: 10.5rem;
   `,
   number: styled(LineInput)`
-    font-family: ${FONTS.semiBold};
+    ${FONTS.semiBold}
     text-align: center;
   `,
 };

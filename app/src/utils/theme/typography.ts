@@ -1,10 +1,25 @@
-/** Android picks no weight within a font loaded at run time, so each weight is a family of its own. */
-export const FONTS = { regular: 'Inter_400Regular', semiBold: 'Inter_600SemiBold', bold: 'Inter_700Bold' };
+import { Platform } from 'react-native';
+
+/** Linked in public/index.html. A browser fetches only the alphabets on screen, and does not wait for them. */
+export const WEB_FONT_FAMILY = "'Inter Variable', system-ui, sans-serif";
+
+/** Android picks no weight within a font loaded at run time, so on a phone each weight is a family of its own. */
+function face(phoneFamily: string, weight: number): string {
+  return Platform.OS === 'web'
+    ? `font-family: ${WEB_FONT_FAMILY}; font-weight: ${weight};`
+    : `font-family: ${phoneFamily};`;
+}
+
+export const FONTS = {
+  regular: face('Inter_400Regular', 400),
+  semiBold: face('Inter_600SemiBold', 600),
+  bold: face('Inter_700Bold', 700),
+};
 
 /** Sizes are given in rem, which follows the browser's text size as the phones' text follows theirs. */
-function style(family: string, size: number, lineHeight: number, letterSpacing = 0): string {
+function style(font: string, size: number, lineHeight: number, letterSpacing = 0): string {
   return `
-    font-family: ${family};
+    ${font}
     font-size: ${size / 16}rem;
     line-height: ${lineHeight / 16}rem;
     letter-spacing: ${letterSpacing}px;
