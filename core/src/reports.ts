@@ -31,14 +31,14 @@ const fault = (code: ReportFaultCode, lineId?: string): ReportFault => ({
   lineId,
 });
 
-export function projectFault(line: CheckedLine, findProject: FindProject): ReportFault | null {
+function projectFault(line: CheckedLine, findProject: FindProject): ReportFault | null {
   if (!line.projectId) return fault('project_missing', line.id);
   const project = findProject(line.projectId);
   if (!project) return fault('project_unknown', line.id);
   return project.active ? null : fault('project_closed', line.id);
 }
 
-export function hoursFault(line: CheckedLine): ReportFault | null {
+function hoursFault(line: CheckedLine): ReportFault | null {
   if (line.hours <= 0) return fault('hours_missing', line.id);
   return isQuarterHours(line.hours) ? null : fault('hours_not_quarters', line.id);
 }
