@@ -5,7 +5,7 @@ import type { KeptVideo } from '../videos/KeptVideo';
 import { planJob } from './planJob';
 import { type JobEvent, reduceJob } from './reduceJob';
 import { dueRequest, reportGoesWithVideo, type SendIntent } from './SendIntent';
-import { type JobPlan, jobOfDay, type VideoJob } from './VideoJob';
+import { isUnderWay, type JobPlan, jobOfDay, type VideoJob } from './VideoJob';
 
 /** All that the user has asked for and that is not done yet. It only stores: the runner does the work. */
 export class Outbox {
@@ -86,6 +86,13 @@ export class Outbox {
   /** Takes back only a report that was to go with the video. */
   cancelVideo(date: Day): Promise<void> {
     return this.cancel(date, { sendReport: !reportGoesWithVideo(this.intents.get(date), this.jobOf(date)) });
+  }
+
+  /** The notification's Cancel. It spares a video that merely rests on that day while the report is sent alone. */
+  stopActivity(date: Day): Promise<void> {
+    const job = this.jobOf(date);
+    const isActive = isUnderWay(job) || this.dueOn(date)?.videoFileId !== undefined;
+    return isActive ? this.cancel(date) : this.withdraw(date);
   }
 
   /** Resolves to false when the change could not be stored. */

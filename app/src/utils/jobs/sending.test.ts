@@ -147,26 +147,36 @@ it.each([
   ['Uploading', ['halfOpen', 'append'], ENCODE_MS],
   ['Uploaded', ['unavailable', 'send'], ENCODE_MS],
   ['Failed', ['refused', 'append'], ENCODE_MS],
-])(
-  "leaves no file anywhere after the notification's Cancel while %s, offline too",
-  async (state, fault, ms) => {
-    const { app, phone, backend, clock } = await sendPressedWhileCompressing();
-    if (fault) backend.link.failNext(...fault);
-    await clock.advance(ms);
-    expect(app.day().job.stage.state).toBe(state);
+])('leaves no file anywhere after a Cancel while %s, offline too', async (state, fault, ms) => {
+  const { app, phone, backend, clock } = await sendPressedWhileCompressing();
+  if (fault) backend.link.failNext(...fault);
+  await clock.advance(ms);
+  expect(app.day().job.stage.state).toBe(state);
 
-    backend.link.isDown = true;
-    phone.taps.post({ type: 'cancel', date: localDay() });
-    await clock.advance(1000);
-    expect([...phone.files.keys()]).toEqual([]);
-    expect(phone.shown.at(-1)).toBeNull();
+  backend.link.isDown = true;
+  await app.workspace.outbox.cancel(localDay());
+  await clock.advance(1000);
+  expect([...phone.files.keys()]).toEqual([]);
+  expect(phone.shown.at(-1)).toBeNull();
 
-    backend.link.heal();
-    await app.launch();
-    expect(backend.uploads.sessions.size).toBe(0);
-    expect(app.workspace.outbox.jobs.all()).toEqual([]);
-  },
-);
+  backend.link.heal();
+  await app.launch();
+  expect(backend.uploads.sessions.size).toBe(0);
+  expect(app.workspace.outbox.jobs.all()).toEqual([]);
+});
+
+it("takes back a report sent alone at the notification's Cancel, and spares the video", async () => {
+  const { app, phone, backend, clock } = await signedInApp();
+  await app.addVideo();
+  await clock.advance(ENCODE_MS);
+  backend.link.isDown = true;
+  app.workspace.days.switchItem(localDay(), 'sendVideo', false);
+  app.writeReport();
+  await app.pressSend();
+
+  phone.taps.post({ type: 'cancel', date: localDay() });
+  expect(app.day()).toMatchObject({ intent: undefined, job: { stage: { state: 'Uploaded' } } });
+});
 
 it('finishes waiting work when the system wakes the app, and lets it sleep when none can move', async () => {
   const { phone, backend, clock } = await sendPressedWhileCompressing();

@@ -14,7 +14,7 @@ export function runWorkspace(device: Device, workspace: Workspace, signal: Abort
     device.onScreen.subscribe(refreshIf),
     device.connection.subscribe((_, before) => refreshIf(before === 'none')),
     device.background.onAction(({ type, date }) => {
-      if (type === 'cancel') void workspace.outbox.cancel(date);
+      if (type === 'cancel') void workspace.outbox.stopActivity(date);
       else workspace.dayToOpen.setState(date);
     }),
   );
