@@ -41,6 +41,5 @@ async function describe(input: Input): Promise<VideoDetails | null> {
     durationSec,
     width: await track.getDisplayWidth(),
     height: await track.getDisplayHeight(),
-    codec: await track.getCodec(),
   };
 }

@@ -1,4 +1,6 @@
-import { Column, Entity, PrimaryColumn } from 'typeorm';
+import { Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeorm';
+
+import { User } from '../users/user.entity.ts';
 
 /** open → finished → sent, or open → rejected. All but a sent upload are discarded in the end. */
 type UploadState = 'open' | 'rejected' | 'finished' | 'sent' | 'discarded';
@@ -9,20 +11,22 @@ export interface VideoDetails {
   /** As watched, after rotation. */
   width: number;
   height: number;
-  /** Such as `avc`, `hevc` or `vp9`. Null for a codec that no browser plays. */
-  codec: string | null;
 }
 
 /** An upload session and, once it is finished, the video file. */
 @Entity('uploads')
+@Index(['ownerId'], { where: "state = 'open'" })
+@Index(['state', 'stateChangedAt'])
+@Check('uploads_check', 'stored_bytes BETWEEN 0 AND size_bytes')
 export class Upload {
-  @PrimaryColumn('uuid')
+  @PrimaryGeneratedColumn('uuid')
   id!: string;
 
   @Column('uuid')
+  @ForeignKey(() => User)
   ownerId!: string;
 
-  @Column('text')
+  @Column('text', { default: 'open' })
   state!: UploadState;
 
   @Column('text')
@@ -32,24 +36,24 @@ export class Upload {
   sizeBytes!: number;
 
   /** Every byte below this offset is durable. */
-  @Column('integer')
+  @Column('integer', { default: 0 })
   storedBytes!: number;
 
   /** Raised by each request that takes the session over. Only the current epoch may move `storedBytes`. */
-  @Column('integer')
+  @Column('integer', { default: 0 })
   epoch!: number;
 
-  @Column('text')
+  @Column('text', { default: 'none' })
   writer!: 'none' | 'writing' | 'askedToStop';
 
   /** Set once the bytes have proved to be a whole video. */
   @Column('jsonb', { nullable: true })
   video!: VideoDetails | null;
 
-  @Column('timestamptz')
+  @Column('timestamptz', { default: () => 'now()' })
   stateChangedAt!: Date;
 
-  @Column('timestamptz')
+  @Column('timestamptz', { default: () => 'now()' })
   lastUsedAt!: Date;
 
   /** When the retention period took a sent video's bytes. Its row stays as history. */
