@@ -1,7 +1,7 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { useFonts } from 'expo-font';
+import { type FontSource, useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
@@ -15,7 +15,7 @@ import type { Services } from './utils/services/createServices';
 import { ServicesContext } from './utils/services/ServicesContext';
 import { useDeviceTheme } from './utils/theme/useDeviceTheme';
 
-const FONT_FILES = Platform.select({
+const FONT_FILES = Platform.select<Record<string, FontSource>>({
   web: {},
   default: { Inter_400Regular, Inter_600SemiBold, Inter_700Bold },
 });
