@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Device } from '../Device';
 import { randomId, sha256Base64 } from '../shared/crypto';
-import { watchConnection } from '../shared/watchConnection';
 import { watchOnScreen } from '../shared/watchOnScreen';
 import { BrowserFiles } from './BrowserFiles';
 import { createBackground } from './createBackground';
@@ -14,6 +13,7 @@ import { createTransport } from './createTransport';
 import { DateField } from './DateField';
 import { storage } from './storage';
 import { VideoWorker } from './VideoWorker';
+import { watchConnection } from './watchConnection';
 
 export function createBrowserDevice(): Device {
   const worker = new VideoWorker();

@@ -7,7 +7,6 @@ import type { Device } from '../Device';
 import { asyncStorage } from '../shared/asyncStorage';
 import { randomId, sha256Base64 } from '../shared/crypto';
 import { Inbox } from '../shared/Inbox';
-import { watchConnection } from '../shared/watchConnection';
 import { watchOnScreen } from '../shared/watchOnScreen';
 import { createAndroidSystem } from './android/createAndroidSystem';
 import { createPhoneBackground } from './createPhoneBackground';
@@ -23,6 +22,7 @@ import { PhoneVideoPicker } from './PhoneVideoPicker';
 import { probeVideo } from './probeVideo';
 import { putRange } from './putRange';
 import { secureSecrets } from './secureSecrets';
+import { watchConnection } from './watchConnection';
 import { watchLinks } from './watchLinks';
 
 const apiUrlSchema = z.url("Build the app with API_URL set to the server's address");
