@@ -19,6 +19,10 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 45_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath() },
+    launchOptions: {
+      executablePath: chromiumPath(),
+      // An emulated GPU, and the address bar's pages in each new window, cost a third of a test's time.
+      args: ['--disable-gpu', '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup'],
+    },
   },
 });

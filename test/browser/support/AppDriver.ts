@@ -1,4 +1,7 @@
-import type { BrowserContext, FileChooser, Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+
+import { type BrowserContext, type FileChooser, type Page, test } from '@playwright/test';
 
 import { apiClient, codeIn } from '../../support/apiClient.ts';
 import type { Inbox } from '../../support/inbox.ts';
@@ -18,6 +21,13 @@ export async function signInAhead(context: BrowserContext, url: string, inbox: I
     origins: [{ origin: url, localStorage: [{ name: 'session', value: JSON.stringify(session) }] }],
   });
   return apiClient(url, session.platformToken);
+}
+
+/** Playwright takes seconds to hand a large buffer to the page. */
+async function onDisk(bytes: Buffer) {
+  const path = test.info().outputPath(`${randomUUID()}.mp4`);
+  await writeFile(path, bytes);
+  return path;
 }
 
 /** The steps of the video flow, as a user takes them. */
@@ -46,9 +56,7 @@ export class AppDriver {
 
   async pickVideo(file: VideoFile) {
     const chooser = await this.openPicker();
-    await chooser.setFiles(
-      typeof file === 'string' ? file : { name: 'day.mp4', mimeType: 'video/mp4', buffer: file },
-    );
+    await chooser.setFiles(typeof file === 'string' ? file : await onDisk(file));
   }
 
   /** Drags files from the desktop onto the window. */
