@@ -14,6 +14,8 @@ export function createQueryClient(cache: RecordStore<CachedQuery>, signal: Abort
     },
   });
   hydrate(queries, { queries: cache.all() });
+  // However recent an answer from before the launch is, it is asked for again.
+  void queries.invalidateQueries();
 
   const stopCaching = queries.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
