@@ -40,6 +40,7 @@ describe('the Send button', () => {
     { report: 'Draft' },
     { job: 'Queued', off: 'video' },
     { job: 'Failed' },
+    { job: 'Failed', report: 'Sent' },
     { report: 'Ready', reportEnabled: false },
     { job: 'Uploading', report: 'Ready', intent: { jobId: 'job', report: { id: 'report' } } },
   ])('is off for %j', (facts) => {

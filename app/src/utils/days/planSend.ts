@@ -36,8 +36,7 @@ export function planSend(day: DayFacts, validReport: Report | undefined): SendPl
   const pending = pendingItems(day);
   const video = day.switches.sendVideo && isSendable(day.job) && !pending.video;
   const wantsReport = day.reportEnabled && day.switches.sendReport;
-  const report =
-    wantsReport && validReport && goes(validReport, day, video || pending.video) ? validReport : null;
+  const report = wantsReport && validReport && goes(validReport, day) ? validReport : null;
 
   const earlier = day.submissions?.items.findLast(({ type }) => (type === 'Video' ? video : report));
   const leavesReport = wantsReport && !report && !pending.report;
@@ -53,10 +52,11 @@ export function planSend(day: DayFacts, validReport: Report | undefined): SendPl
   };
 }
 
-/** A sent report goes again only on its own, never as a side effect of sending a video. */
-function goes({ id, status }: Report, { intent }: DayFacts, withVideo: boolean): boolean {
+/** While a video is owed, a press of Send is about the video, and must not repeat a sent report. */
+function goes({ id, status }: Report, { intent, job, switches }: DayFacts): boolean {
   if (status.state === 'Draft' || intent?.report?.id === id) return false;
-  return status.state !== 'Sent' || !withVideo;
+  const owesVideo = switches.sendVideo && job !== undefined && job.stage.state !== 'Attached';
+  return status.state !== 'Sent' || !owesVideo;
 }
 
 function labelFor(report: Report | null, withVideo: boolean, pending: PendingItems): string {
