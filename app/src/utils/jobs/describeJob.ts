@@ -51,7 +51,9 @@ export function describeJob({ stage, plan }: VideoJob, progress: Progress): JobD
       return underWay('Uploading', formatSizeOf(0, stage.output.bytes), { ...progress, fraction: 0 });
     case 'Uploading': {
       const { bytes } = stage.output;
-      const fraction = Math.max(progress.fraction, stage.uploadedOffset / bytes);
+      // Bytes that all left the device and were never confirmed must not look like a finished upload.
+      const sent = progress.waitingFor && progress.fraction >= 1 ? 0 : progress.fraction;
+      const fraction = Math.max(sent, stage.uploadedOffset / bytes);
       return underWay('Uploading', formatSizeOf(fraction * bytes, bytes), { ...progress, fraction });
     }
     case 'Uploaded':
