@@ -25,9 +25,7 @@ test("cancelling stays on Sign-in, and the mail's link signs in from another tab
   await page.goto('/');
   await app.button('Continue with messenger').click();
   await page.getByRole('link', { name: 'Cancel' }).click();
-  await app.button('Continue with messenger').click();
-  await page.getByLabel('Phone or e-mail').fill(employee.email);
-  await app.button('Send code').click();
+  await app.askForCode(employee.email);
 
   const mailTab = await context.newPage();
   await mailTab.setContent((await site.inbox.next(employee.email)).html);

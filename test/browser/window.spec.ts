@@ -1,7 +1,6 @@
 import { addDays, localDay } from '@shiftreel/core';
 
 import { clipPath } from '../clips/clips.ts';
-import { codeIn } from '../support/apiClient.ts';
 import { expect, test } from './fixtures.ts';
 import { AppDriver } from './support/AppDriver.ts';
 
@@ -21,11 +20,7 @@ test('a video dropped while signed out waits through sign-in, then asks for its 
   await page.waitForFunction(() =>
     Object.values(localStorage).some((json) => json.includes('"isStored":true')),
   );
-  await app.button('Continue with messenger').click();
-  await page.getByLabel('Phone or e-mail').fill(employee.email);
-  await app.button('Send code').click();
-  await page.getByLabel('Code').fill(codeIn((await site.inbox.next(employee.email)).text));
-  await app.button('Continue').click();
+  await app.signIn(site.inbox, employee.email);
 
   await expect(page).toHaveURL('/share');
   const { entries } = await (await page.context().newCDPSession(page)).send('Page.getNavigationHistory');

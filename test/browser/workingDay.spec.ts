@@ -1,7 +1,6 @@
 import { MB } from '@shiftreel/core';
 
 import { clipPath } from '../clips/clips.ts';
-import { codeIn } from '../support/apiClient.ts';
 import { inspectVideo } from '../support/inspectVideo.ts';
 import { expect } from './fixtures.ts';
 import { AppDriver } from './support/AppDriver.ts';
@@ -17,11 +16,7 @@ test("a first day, from sign-in to the manager's player", async ({
   const app = new AppDriver(page);
   commitUsualDay();
   await page.goto('/');
-  await app.button('Continue with messenger').click();
-  await page.getByLabel('Phone or e-mail').fill(employee.email);
-  await app.button('Send code').click();
-  await page.getByLabel('Code').fill(codeIn((await site.inbox.next(employee.email)).text));
-  await app.button('Continue').click();
+  await app.signIn(site.inbox, employee.email);
   await expect(page.getByText("No reports yet — pick today's video")).toBeVisible();
 
   let letUploadThrough: () => void;

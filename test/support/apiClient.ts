@@ -37,11 +37,15 @@ export function apiClient(baseUrl: string, token?: string) {
 export const codeIn = (text: string) => /\b[0-9A-Z]{5}-[0-9A-Z]{5}\b/.exec(text)?.[0];
 
 /** Signs in as any client would, by the code mailed to `account`. */
-export async function signInByMail(baseUrl: string, inbox: Inbox, account: string) {
+export async function sessionByMail(baseUrl: string, inbox: Inbox, account: string) {
   const nobody = apiClient(baseUrl);
   await nobody.post('/auth/messenger/start', { account });
   const code = codeIn((await inbox.next(account)).text);
   const { status, body } = await nobody.post('/auth/messenger/exchange', { code });
   if (status !== 200) throw new Error(`Could not sign in as ${account}: ${body.message}`);
-  return apiClient(baseUrl, body.platformToken);
+  return body;
+}
+
+export async function signInByMail(baseUrl: string, inbox: Inbox, account: string) {
+  return apiClient(baseUrl, (await sessionByMail(baseUrl, inbox, account)).platformToken);
 }

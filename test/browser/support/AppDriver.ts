@@ -1,9 +1,10 @@
+import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 
 import { type BrowserContext, type FileChooser, type Page, test } from '@playwright/test';
 
-import { apiClient, codeIn } from '../../support/apiClient.ts';
+import { apiClient, codeIn, sessionByMail } from '../../support/apiClient.ts';
 import type { Inbox } from '../../support/inbox.ts';
 
 /** A path, or a file's bytes. */
@@ -12,10 +13,7 @@ export type Size = 'Platform limit' | { megabytes: number } | { percent: number 
 
 /** Signs in over HTTP and leaves the session where the app finds it on its first load. Gives the user's client. */
 export async function signInAhead(context: BrowserContext, url: string, inbox: Inbox, account: string) {
-  const nobody = apiClient(url);
-  await nobody.post('/auth/messenger/start', { account });
-  const code = codeIn((await inbox.next(account)).text);
-  const { body: session } = await nobody.post('/auth/messenger/exchange', { code });
+  const session = await sessionByMail(url, inbox, account);
   await context.setStorageState({
     cookies: [],
     origins: [{ origin: url, localStorage: [{ name: 'session', value: JSON.stringify(session) }] }],
@@ -30,7 +28,7 @@ async function onDisk(bytes: Buffer) {
   return path;
 }
 
-/** The steps of the video flow, as a user takes them. */
+/** The steps of signing in and of the video flow, as a user takes them. */
 export class AppDriver {
   constructor(readonly page: Page) {}
 
@@ -44,6 +42,19 @@ export class AppDriver {
 
   get videoSection() {
     return this.page.getByRole('region', { name: 'Video' });
+  }
+
+  async askForCode(account: string) {
+    await this.button('Continue with messenger').click();
+    await this.page.getByLabel('Phone or e-mail').fill(account);
+    await this.button('Send code').click();
+  }
+
+  async signIn(inbox: Inbox, account: string) {
+    await this.askForCode(account);
+    const code = codeIn((await inbox.next(account)).text) ?? assert.fail('The mail holds no code');
+    await this.page.getByLabel('Code').fill(code);
+    await this.button('Continue').click();
   }
 
   async openPicker(): Promise<FileChooser> {
