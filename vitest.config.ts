@@ -16,7 +16,10 @@ export default defineConfig({
         test: { name: 'app', include: ['app/src/**/*.test.ts', 'test/simulation/*.test.ts'] },
       },
       // Each file starts a server and a database of its own. Loading Nest anew for each would double the time.
-      { extends: true, test: { name: 'server', isolate: false, include: ['{server,dev}/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: { name: 'server', isolate: false, include: ['{server,dev,test/support}/**/*.test.ts'] },
+      },
     ],
   },
 });

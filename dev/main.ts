@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import { concurrently } from 'concurrently';
 
-import { freePort } from '../test/support/freePort.ts';
+import { reservePort } from '../test/support/reservePort.ts';
 import { readAddresses } from './launch/addresses.ts';
 import { announceWhenReady } from './launch/announce.ts';
 import { DEFAULT_DATABASE_URL, prepareDatabase } from './launch/database.ts';
@@ -13,7 +13,7 @@ const EXPO_OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_
 
 async function run(): Promise<boolean> {
   const databaseUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
-  const addresses = readAddresses(process.env, await freePort());
+  const addresses = readAddresses(process.env, await reservePort());
   const { publicUrl, serverPort, metroPort, isShared } = addresses;
   await prepareDatabase(databaseUrl);
   await startProxy(addresses);

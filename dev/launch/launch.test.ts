@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createDatabase } from '../../test/support/database.ts';
-import { freePort } from '../../test/support/freePort.ts';
+import { reservePort } from '../../test/support/reservePort.ts';
 import { readAddresses } from './addresses.ts';
 import { prepareDatabase } from './database.ts';
 import { startProxy } from './proxy.ts';
@@ -34,7 +34,7 @@ describe('prepareDatabase', () => {
   });
 
   it('gives the cure in one line when no server answers', async () => {
-    const port = await freePort();
+    const port = await reservePort();
     await expect(prepareDatabase(`postgres://127.0.0.1:${port}/shiftreel_dev`)).rejects.toThrow(
       new RegExp(`^No PostgreSQL server answers at 127.0.0.1:${port}. Start it with .*$`),
     );
@@ -57,7 +57,7 @@ it('serves the app and the API at one address, on loopback only', async () => {
     await once(upstream.listen(0, '127.0.0.1'), 'listening');
     return upstream.address().port;
   }
-  const env = { PORT: await freePort(), METRO_PORT: await portOf('Metro') };
+  const env = { PORT: await reservePort(), METRO_PORT: await portOf('Metro') };
   const proxy = await startProxy(readAddresses(env, await portOf('server')));
   onTestFinished(() => proxy.close().closeAllConnections());
   const answerers = async (...paths) =>

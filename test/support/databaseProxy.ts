@@ -2,12 +2,12 @@ import { once } from 'node:events';
 import { connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 
-import { freePort } from './freePort.ts';
+import { reservePort } from './reservePort.ts';
 
 /** A way to PostgreSQL over loopback that a test can cut and mend. */
 export async function startDatabaseProxy(databaseUrl: string) {
   const target = new URL(databaseUrl);
-  const port = await freePort();
+  const port = await reservePort();
   const sockets = new Set<Socket>();
   const proxy = createServer({ noDelay: true }, (socket) => {
     const onward = connect({ host: target.hostname, port: Number(target.port || 5432), noDelay: true });

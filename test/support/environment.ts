@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { createDatabase } from './database.ts';
-import { freePort } from './freePort.ts';
+import { reservePort } from './reservePort.ts';
 import { startInbox } from './inbox.ts';
 
 export type Env = Record<string, string>;
@@ -15,7 +15,7 @@ export async function createEnvironment(overrides: Env = {}) {
     createDatabase(),
     startInbox(),
     mkdtemp(join(tmpdir(), 'shiftreel-')),
-    freePort(),
+    reservePort(),
   ]);
   const env: Env = {
     DATABASE_URL: database.url,

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-import { freePort } from './freePort.ts';
+import { reservePort } from './reservePort.ts';
 import { waitFor } from './waitFor.ts';
 
 export interface ReceivedMail {
@@ -19,7 +19,7 @@ export type Inbox = Awaited<ReturnType<typeof startInbox>>;
 
 /** A real SMTP server on loopback. After `stop`, `start` brings it back on the same port. */
 export async function startInbox() {
-  const port = await freePort();
+  const port = await reservePort();
   const mails: ReceivedMail[] = [];
   /** Addresses that the server turns down. */
   const refused = new Set<string>();

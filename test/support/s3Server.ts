@@ -6,7 +6,7 @@ import { join } from 'node:path';
 
 import { S3 } from '@aws-sdk/client-s3';
 
-import { freePort } from './freePort.ts';
+import { reservePort } from './reservePort.ts';
 import { waitFor } from './waitFor.ts';
 
 const NO_SEAWEED = "SeaweedFS's `weed` is not on PATH";
@@ -45,8 +45,8 @@ async function configure(directory: string) {
     's3.port.iceberg': 0,
   };
   for (const role of ROLES) {
-    flags[`${role}.port`] = await freePort();
-    flags[`${role}.port.grpc`] = await freePort();
+    flags[`${role}.port`] = await reservePort();
+    flags[`${role}.port.grpc`] = await reservePort();
   }
   return flags;
 }

@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 
 import Provider from 'oidc-provider';
 
-import { freePort } from '../../../test/support/freePort.ts';
+import { reservePort } from '../../../test/support/reservePort.ts';
 
 const SIGNING_KEY = generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey.export({ format: 'jwk' });
 
@@ -12,7 +12,7 @@ export const CLIENT = { MESSENGER_CLIENT_ID: 'shiftreel', MESSENGER_CLIENT_SECRE
 
 /** A real OpenID provider on loopback. `listen` starts it, once its client's address is known. */
 export async function createIdentityProvider() {
-  const port = await freePort();
+  const port = await reservePort();
   const issuer = `http://127.0.0.1:${port}`;
   const http = createServer();
   let person: { sub: string } | null;

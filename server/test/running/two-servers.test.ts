@@ -2,7 +2,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { apiClient, codeIn } from '../../../test/support/apiClient.ts';
 import { createEnvironment, type TestEnvironment } from '../../../test/support/environment.ts';
-import { freePort } from '../../../test/support/freePort.ts';
+import { reservePort } from '../../../test/support/reservePort.ts';
 import { type ServerProcess, spawnServer } from '../../../test/support/serverProcess.ts';
 import { MIGRATIONS } from '../../src/database/migrations/index.ts';
 
@@ -12,7 +12,7 @@ const servers: ServerProcess[] = [];
 beforeAll(async () => {
   environment = await createEnvironment();
   const start = async () =>
-    servers.push(await spawnServer({ ...environment.env, PORT: String(await freePort()) }));
+    servers.push(await spawnServer({ ...environment.env, PORT: String(await reservePort()) }));
   await Promise.all([start(), start()]);
 });
 afterAll(async () => {

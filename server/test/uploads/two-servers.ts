@@ -1,7 +1,7 @@
 import { afterAll } from 'vitest';
 
 import type { Env } from '../../../test/support/environment.ts';
-import { freePort } from '../../../test/support/freePort.ts';
+import { reservePort } from '../../../test/support/reservePort.ts';
 import { spawnServer } from '../../../test/support/serverProcess.ts';
 import { startUploadServer } from './upload-server.ts';
 
@@ -9,7 +9,7 @@ import { startUploadServer } from './upload-server.ts';
 export async function startTwoServers(env?: Env) {
   const first = await startUploadServer({ env });
   afterAll(first.stop);
-  const second = await spawnServer({ ...first.env, PORT: String(await freePort()) });
+  const second = await spawnServer({ ...first.env, PORT: String(await reservePort()) });
   afterAll(() => second.stop('SIGKILL'));
   return { first, second };
 }
