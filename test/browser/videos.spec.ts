@@ -80,3 +80,10 @@ test('an original that fits goes bit for bit, but for its position', async ({ th
   expect([holdsPosition(clipBytes('gpsKeyed')), holdsPosition(stored)]).toEqual([true, false]);
   expect(await mediaDigest(stored)).toBe(await mediaDigest(clipBytes('gpsKeyed')));
 });
+
+test('an original with GPS subtitles is uploaded without its position', async ({ throughApp }) => {
+  const stored = await throughApp(clipPath('gpsSubtitles'), 'Platform limit');
+
+  expect(holdsPosition(stored)).toBe(false);
+  expect(await mediaDigest(stored)).toBe(await mediaDigest(clipBytes('gpsSubtitles')));
+});

@@ -34,6 +34,10 @@ export const CLIP_FILES = {
   gpsLoci: 'gps-loci.mp4',
   gpsKeyed: 'gps-keyed.mov',
   gpsMatroska: 'gps-tag.mkv',
+  /** These are `tiny` with the position in a subtitle track, as drones write it. */
+  gpsSubtitles: 'gps-subtitles.mp4',
+  gpsSubtitlesFragmented: 'gps-subtitles-fragmented.mp4',
+  gpsSubtitlesMatroska: 'gps-subtitles.mkv',
 };
 
 export type ClipName = keyof typeof CLIP_FILES;
@@ -60,21 +64,22 @@ export function holdsPosition(bytes: Uint8Array): boolean {
 
 /** An MP4 or MOV clip of exactly `size` bytes. The filler never repeats, so a misplaced chunk shows. */
 export function paddedClip(name: ClipName, size: number): Buffer {
-  const start = withFreeBoxHeader(name, size);
+  const start = appendPaddingHeader(name, size);
   const noise = createCipheriv('aes-128-ctr', Buffer.alloc(16), Buffer.alloc(16));
   return Buffer.concat([start, noise.update(Buffer.alloc(size - start.length))]);
 }
 
 /** The same as a sparse file of up to 4 GB, which takes no time and no disk. Returns `path`. */
 export async function writePaddedClip(name: ClipName, size: number, path: string): Promise<string> {
-  await writeFile(path, withFreeBoxHeader(name, size));
+  await writeFile(path, appendPaddingHeader(name, size));
   await truncate(path, size);
   return path;
 }
 
-function withFreeBoxHeader(name: ClipName, size: number): Buffer {
+/** The padding is a second `mdat` box, because the app zeroes a `free` box before uploading. */
+function appendPaddingHeader(name: ClipName, size: number): Buffer {
   const clip = clipBytes(name);
-  const header = Buffer.from('....free');
+  const header = Buffer.from('....mdat');
   header.writeUInt32BE(size - clip.length);
   return Buffer.concat([clip, header]);
 }

@@ -13,9 +13,12 @@ const USUAL = {
   video: '-c:v libx264 -b:v 600k -maxrate 600k -bufsize 300k',
   audio: '-c:a aac -b:a 64k',
   container: '-movflags +faststart',
+  subtitleInput: '',
 };
 
 const TINY = { seconds: 1, size: '160x90', video: '-c:v libx264 -crf 40', audio: '-c:a aac -b:a 16k' };
+const GPS_SRT = `1\n00:00:00,000 --> 00:00:00,500\nGPS ${CLIP_POSITION}\n\n2\n00:00:00,500 --> 00:00:01,000\n${CLIP_POSITION}\n`;
+const GPS_SUBTITLES = { ...TINY, subtitleInput: `-f srt -i data:text/plain;base64,${btoa(GPS_SRT)}` };
 const WEBM_SOUND = '-c:a libopus -b:a 48k';
 
 const RECIPES: Record<ClipName, Partial<typeof USUAL>> = {
@@ -60,13 +63,23 @@ const RECIPES: Record<ClipName, Partial<typeof USUAL>> = {
     container: `-movflags use_metadata_tags -metadata com.apple.quicktime.location.ISO6709=${CLIP_POSITION}`,
   },
   gpsMatroska: { ...TINY, container: `-metadata location=${CLIP_POSITION}` },
+  gpsSubtitles: { ...GPS_SUBTITLES, container: '-c:s mov_text' },
+  gpsSubtitlesFragmented: {
+    ...GPS_SUBTITLES,
+    container: '-c:s mov_text -movflags empty_moov+delay_moov -frag_duration 400000',
+  },
+  gpsSubtitlesMatroska: { ...GPS_SUBTITLES, container: '-c:s srt' },
 };
 
 function generate(name: ClipName) {
-  const { seconds, size, fps, filter, video, audio, container } = { ...USUAL, ...RECIPES[name] };
+  const { seconds, size, fps, filter, video, audio, container, subtitleInput } = {
+    ...USUAL,
+    ...RECIPES[name],
+  };
   const picture = `-f lavfi -i testsrc2=size=${size}:rate=${fps},${filter}`;
   const sound = '-f lavfi -i aevalsrc=sin(2764*t)/4+random(0)/16|sin(4142*t)/4+random(1)/16:s=48000';
-  const options = `-v error -y ${picture} ${sound} -t ${seconds} ${video} ${audio} ${container} -bitexact`;
+  const inputs = `${picture} ${sound} ${subtitleInput}`;
+  const options = `-v error -y ${inputs} -t ${seconds} ${video} ${audio} ${container} -bitexact`;
   execFileSync('ffmpeg', [...options.split(/ +/), clipPath(name)], { stdio: 'inherit' });
   if (name === 'rotated') markAsRotated(name);
 }

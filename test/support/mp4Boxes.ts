@@ -20,7 +20,7 @@ export function fragments(count: number, mediaBytes: number): Buffer {
 
 /** Where a box or a Matroska tag starts, give or take: damage anywhere else would mostly hit the picture. */
 const HEADERS =
-  /....(moov|moof|mdat|trak|mdia|stsc|stsz|stco|udta|meta|keys|ilst|data|mdta|loci|©xyz)|\x54\xc3\x67|ss|g\xc8|S\xac/gs;
+  /....(moov|moof|mdat|trak|mdia|stsc|stsz|stco|traf|tfhd|trun|udta|meta|keys|ilst|data|mdta|loci|©xyz)|\x54\xc3\x67|ss|g\xc8|S\xac/gs;
 const AWKWARD_SIZES = [0, 1, 7, 8, 9, 15, 16, 0x7fffffff, 0xffffffff];
 
 /** The files with some headers overwritten, and perhaps cut short. */

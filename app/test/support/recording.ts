@@ -12,7 +12,7 @@ export function padded(clip: Buffer, size: number) {
   if (size < clip.length + 8) return Buffer.from(clip);
   const box = randomFillSync(Buffer.alloc(size - clip.length));
   box.writeUInt32BE(box.length);
-  box.write('free', 4);
+  box.write('mdat', 4);
   return Buffer.concat([clip, box]);
 }
 

@@ -1,4 +1,4 @@
-import { bigEndian, bytesOf, lastPlaceOf, type ReadableFile, readStart, type Span } from './spans.ts';
+import { bigEndian, bytesOf, lastPlaceOf, type ReadableFile, readStart, skip, type Span } from './spans.ts';
 
 /** Matroska, and so WebM, is a tree of elements as MP4 is one of boxes. */
 export const ELEMENT = {
@@ -7,8 +7,16 @@ export const ELEMENT = {
   seekHead: 0x114d9b74,
   seek: 0x4dbb,
   seekPosition: 0x53ac,
+  tracks: 0x1654ae6b,
+  trackEntry: 0xae,
+  trackNumber: 0xd7,
+  trackType: 0x83,
   cluster: 0x1f43b675,
+  checksum: 0xbf,
   timestamp: 0xe7,
+  simpleBlock: 0xa3,
+  blockGroup: 0xa0,
+  block: 0xa1,
   tags: 0x1254c367,
   tag: 0x7373,
   simpleTag: 0x67c8,
@@ -19,6 +27,7 @@ export const ELEMENT = {
 const CLUSTER_MARK = bytesOf('\x1f\x43\xb6\x75');
 const MAX_ID_BYTES = 4;
 const MAX_SIZE_BYTES = 8;
+const BLOCK_TIMESTAMP_AND_FLAGS_BYTES = 3;
 
 export interface Element {
   id: number;
@@ -71,6 +80,19 @@ export async function* descendants(
 
 export async function readNumber(file: ReadableFile, { body }: Element): Promise<number> {
   return bigEndian(await readStart(file, body, MAX_SIZE_BYTES));
+}
+
+/** Parses the header of a Block or SimpleBlock element. Returns null if the header is invalid. */
+export async function readBlock(
+  file: ReadableFile,
+  { body }: Element,
+): Promise<{ trackNumber: number | null; payload: Span } | null> {
+  const trackField = leadingField(await readStart(file, body, MAX_SIZE_BYTES), MAX_SIZE_BYTES);
+  if (!trackField) return null;
+  return {
+    trackNumber: statedSize(trackField),
+    payload: skip(body, trackField.length + BLOCK_TIMESTAMP_AND_FLAGS_BYTES),
+  };
 }
 
 export async function firstElementIn(file: ReadableFile, { start, end }: Span): Promise<Element | null> {

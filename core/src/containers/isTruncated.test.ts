@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { CLIP_FILES, clipBytes, type ClipName, paddedClip } from '../../../test/clips/clips.ts';
+import { CLIP_FILES, clipBytes, type ClipName } from '../../../test/clips/clips.ts';
 import { bufferFile } from '../../../test/support/bufferFile.ts';
 import { box, damagedFiles, fragments } from '../../../test/support/mp4Boxes.ts';
 import { MB } from '../sizes.ts';
@@ -40,7 +40,9 @@ test('a file that ends right after its index is truncated', async () => {
 });
 
 test('padding, and what a camera appends, do not count', async () => {
-  expect(await truncated(paddedClip('tiny', MB).subarray(0, -1))).toBe(false);
+  expect(
+    await truncated(Buffer.concat([clipBytes('tiny'), box('free', Buffer.alloc(MB))]).subarray(0, -1)),
+  ).toBe(false);
   expect(await truncated(Buffer.concat([clipBytes('tiny'), Buffer.from('camera trailer')]))).toBe(false);
 });
 

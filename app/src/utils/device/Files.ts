@@ -5,7 +5,7 @@ export interface OpenFile {
   size: number;
   /** Gives fewer bytes at the end of the file. */
   read: (offset: number, length: number) => Promise<Uint8Array>;
-  /** Overwrites in place, without copying the file. */
+  /** Overwrites in place, without copying the file. The bytes may be buffered until `close`. */
   write: (offset: number, bytes: Uint8Array) => Promise<void>;
   close: () => Promise<void>;
 }

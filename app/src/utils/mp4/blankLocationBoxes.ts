@@ -1,75 +1,75 @@
-import { bigEndian, type Box, boxesIn, bytesOf, latin1, readStart, skip, type Span } from '@shiftreel/core';
+import { bigEndian, type Box, boxesIn, bytesOf, readStart, skip, type Span } from '@shiftreel/core';
 
 import type { OpenFile } from '../device/Files';
-import { blank } from './blank';
-import { blankLocationTrack } from './blankLocationTrack';
+import { blankBox } from './blankBox';
+import { blankSpan } from './blankSpan';
+import { findBox } from './findBox';
+import { findBoxes } from './findBoxes';
 import { namesLocation } from './namesLocation';
 
-const PARENTS = ['moov', 'trak', 'udta'];
-/** Android's spelling, 3GPP's, and the XMP packet into which editors copy either. */
-const LOCATION_BOXES = ['©xyz', 'loci', 'XMP_'];
-const XMP_UUID = '\xbe\x7a\xcf\xcb\x97\xa9\x42\xe8\x9c\x71\x99\x94\x91\xe3\xaf\xac';
+const CONTAINER_TYPES = ['trak', 'udta'];
+/** Vendor extensions, and padding, which can hold stale metadata after an in-place edit. */
+const OPAQUE_TYPES = ['uuid', 'free', 'skip'];
+const META_STRUCTURE_TYPES = ['hdlr', 'mhdr', 'keys', 'ilst'];
 
 const VERSION_BYTES = 4;
 const KEY_COUNT_BYTES = 4;
 const VALUE_TYPE_AND_LOCALE_BYTES = 8;
 
-export async function blankLocationBoxes(file: OpenFile, boxes: AsyncIterable<Box>): Promise<void> {
-  for await (const box of boxes) {
-    if (PARENTS.includes(box.type)) await blankLocationBoxes(file, boxesIn(file, box.body));
-    else if (box.type === 'mdia') await blankLocationTrack(file, box);
+/** Blanks the metadata that may contain a location in `parent`, a `moov` box or one of its descendants. */
+export async function blankLocationBoxes(file: OpenFile, parent: Box): Promise<void> {
+  for await (const box of boxesIn(file, parent.body)) {
+    if (CONTAINER_TYPES.includes(box.type)) await blankLocationBoxes(file, box);
     else if (box.type === 'meta') await blankLocationItems(file, box);
-    else if (await holdsLocation(file, box)) await turnIntoPadding(file, box);
+    else if (OPAQUE_TYPES.includes(box.type)) await blankBox(file, box);
+    else if (parent.type === 'udta' && !isDescriptiveTag(box.type)) await blankBox(file, box);
   }
 }
 
-async function holdsLocation(file: OpenFile, { type, body }: Box): Promise<boolean> {
-  if (type === 'uuid') return latin1(await readStart(file, body, XMP_UUID.length)) === XMP_UUID;
-  return LOCATION_BOXES.includes(type);
+/** A title, an encoder name or similar text. Any other tag may be a location, or embed one in Exif or XMP. */
+function isDescriptiveTag(type: string): boolean {
+  return type.startsWith('©') && type !== '©xyz';
 }
 
-/** What marks the box goes last, so that a repeated run still finds one that is half blank. */
-async function turnIntoPadding(file: OpenFile, box: Box): Promise<void> {
-  await blank(file, skip(box.body, box.type === 'uuid' ? XMP_UUID.length : 0));
-  await file.write(box.start + 4, bytesOf('free'));
-}
-
-/** Apple's spelling: `keys` lists names, and an item in `ilst` has the number of its name as its type. */
+/** The type of an `ilst` item is either a tag or, in Apple's format, a 1-based index into `keys`. */
 async function blankLocationItems(file: OpenFile, meta: Box): Promise<void> {
-  let locationKeys: number[] = [];
-  let items: Span | null = null;
-  for await (const { type, body } of boxesIn(file, await childrenOfMeta(file, meta))) {
-    if (type === 'keys') locationKeys = await findLocationKeys(file, body);
-    if (type === 'ilst') items = body;
+  const children = await findMetaChildren(file, meta);
+  for await (const child of boxesIn(file, children)) {
+    if (!META_STRUCTURE_TYPES.includes(child.type)) await blankBox(file, child);
   }
-  if (!items) return;
 
-  for await (const item of boxesIn(file, items)) {
-    if (LOCATION_BOXES.includes(item.type) || locationKeys.includes(bigEndian(bytesOf(item.type)))) {
+  const descriptiveKeyIndexes = await findDescriptiveKeyIndexes(file, children);
+  for (const ilst of await findBoxes(file, children, ['ilst'])) {
+    for await (const item of boxesIn(file, ilst.body)) {
+      const keyIndex = bigEndian(bytesOf(item.type));
+      if (isDescriptiveTag(item.type) || descriptiveKeyIndexes.has(keyIndex)) continue;
       await blankValues(file, item);
     }
   }
 }
 
-/** In an MP4, but not in a MOV, a version of zero comes before the children. */
-async function childrenOfMeta(file: OpenFile, { body }: Box): Promise<Span> {
+/** In an MP4, but not in a MOV, a version field of 0 precedes the children. */
+async function findMetaChildren(file: OpenFile, { body }: Box): Promise<Span> {
   const hasVersion = bigEndian(await readStart(file, body, VERSION_BYTES)) === 0;
   return hasVersion ? skip(body, VERSION_BYTES) : body;
 }
 
-async function findLocationKeys(file: OpenFile, keys: Span): Promise<number[]> {
-  const found: number[] = [];
-  let number = 0;
-  for await (const key of boxesIn(file, skip(keys, VERSION_BYTES + KEY_COUNT_BYTES))) {
-    number += 1;
-    if (await namesLocation(file, key.body)) found.push(number);
+async function findDescriptiveKeyIndexes(file: OpenFile, metaChildren: Span): Promise<Set<number>> {
+  const keyIndexes = new Set<number>();
+  const keys = await findBox(file, metaChildren, 'keys');
+  if (!keys) return keyIndexes;
+
+  let keyIndex = 0;
+  for await (const key of boxesIn(file, skip(keys.body, VERSION_BYTES + KEY_COUNT_BYTES))) {
+    keyIndex += 1;
+    if (!(await namesLocation(file, key.body))) keyIndexes.add(keyIndex);
   }
-  return found;
+  return keyIndexes;
 }
 
-/** QuickTime allows no padding between items, so the item stays, with nothing in it. */
+/** QuickTime allows no padding between items, so the item remains and its values are zeroed. */
 async function blankValues(file: OpenFile, item: Box): Promise<void> {
-  for await (const { type, body } of boxesIn(file, item.body)) {
-    if (type === 'data') await blank(file, skip(body, VALUE_TYPE_AND_LOCALE_BYTES));
+  for (const { body } of await findBoxes(file, item.body, ['data'])) {
+    await blankSpan(file, skip(body, VALUE_TYPE_AND_LOCALE_BYTES));
   }
 }

@@ -9,7 +9,7 @@ import {
 } from '@shiftreel/core';
 
 import type { OpenFile } from '../device/Files';
-import { blank } from './blank';
+import { blankSpan } from './blankSpan';
 import { namesLocation } from './namesLocation';
 
 const VOID_HEADER_BYTES = 5;
@@ -45,5 +45,5 @@ async function hasLocation(file: OpenFile, tags: Element): Promise<boolean> {
 /** The whole list becomes padding, because one checksum covers all of it. */
 function empty(file: OpenFile, { body }: Element): Promise<void> {
   const size = body.end - body.start - VOID_HEADER_BYTES;
-  return blank(file, body, [ELEMENT.void, FOUR_BYTE_SIZE | (size >> 24), size >> 16, size >> 8, size]);
+  return blankSpan(file, body, [ELEMENT.void, FOUR_BYTE_SIZE | (size >> 24), size >> 16, size >> 8, size]);
 }

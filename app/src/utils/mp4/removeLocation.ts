@@ -1,15 +1,30 @@
-import { findSegment, outerBoxes } from '@shiftreel/core';
+import { findSegment } from '@shiftreel/core';
 
 import type { OpenFile } from '../device/Files';
+import { blankGpsRecords } from './blankGpsRecords';
 import { blankLocationBoxes } from './blankLocationBoxes';
 import { blankLocationTags } from './blankLocationTags';
+import { blankLocationTracks } from './blankLocationTracks';
+import { blankSubtitleBlocks } from './blankSubtitleBlocks';
+import { blankVendorData } from './blankVendorData';
+import { readMovie } from './readMovie';
 
 /**
- * Blanks the place of recording in an MP4, MOV, WebM or Matroska file. No byte moves, so picture and sound
- * stay as they are, and a run that was cut off can be repeated.
+ * Blanks all data that may contain a GPS location in an MP4, MOV, WebM or Matroska file. No offset changes,
+ * so video and audio samples stay intact, and an interrupted call can be repeated.
  */
 export async function removeLocation(file: OpenFile): Promise<void> {
   const segment = await findSegment(file);
-  if (segment) await blankLocationTags(file, segment);
-  else await blankLocationBoxes(file, outerBoxes(file));
+  if (segment) {
+    await blankLocationTags(file, segment);
+    await blankSubtitleBlocks(file, segment);
+    return;
+  }
+
+  const movie = await readMovie(file);
+  if (!movie) return;
+  await blankLocationTracks(file, movie);
+  await blankLocationBoxes(file, movie.moov);
+  await blankGpsRecords(file, movie.moov);
+  await blankVendorData(file, movie);
 }

@@ -1,5 +1,6 @@
 import { DeviceError } from '../DeviceError';
 import type { FileName, Files, OpenFile } from '../Files';
+import { BufferedFile } from './BufferedFile';
 import type { VideoWorker } from './VideoWorker';
 
 const folder = (): Promise<FileSystemDirectoryHandle> => navigator.storage.getDirectory();
@@ -60,7 +61,7 @@ export class BrowserFiles implements Files {
 
   async open(name: FileName): Promise<OpenFile> {
     let file = await this.content(name);
-    return {
+    return new BufferedFile({
       size: file.size,
       read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
       write: async (offset, bytes) => {
@@ -69,7 +70,7 @@ export class BrowserFiles implements Files {
         file = await this.content(name);
       },
       close: () => Promise.resolve(),
-    };
+    });
   }
 
   async imageUri(name: FileName): Promise<string | null> {
