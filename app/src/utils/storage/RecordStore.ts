@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Unsubscribe, Watchable } from '../device/Watchable';
+import { readRecords } from './readRecords';
 import type { Saver } from './Saver';
 
 export type Records<Value> = Readonly<Record<string, Value>>;
@@ -21,10 +22,7 @@ export class RecordStore<Value> implements Watchable<Records<Value>> {
   async load(): Promise<Unsubscribe> {
     const { storage } = this.saver;
     const idOf = (key: string): string => key.slice(this.prefix.length);
-    const entries = await storage.entries(this.prefix);
-    this.store.setState(
-      Object.fromEntries(entries.map(([key, json]) => [idOf(key), JSON.parse(json) as Value])),
-    );
+    this.store.setState(await readRecords<Value>(storage, this.prefix));
 
     return storage.onOutsideChange((key, json) => {
       if (!key.startsWith(this.prefix)) return;

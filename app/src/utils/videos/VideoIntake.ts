@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Device } from '../device/Device';
 import type { OfferedVideo, PickerSource } from '../device/VideoPicker';
 import type { Watchable } from '../device/Watchable';
-import { readEverybodys } from '../storage/readEverybodys';
+import { readRecordsOfAllUsers } from '../storage/readRecordsOfAllUsers';
 import type { RecordStore } from '../storage/RecordStore';
 import type { HeldVideo } from './HeldVideo';
 import { COPY_CUT_OFF, type IntakeProblem, intakeProblemFor } from './IntakeProblem';
@@ -30,7 +30,7 @@ export class VideoIntake {
     if (this.held.all().some(({ isStored }) => !isStored)) this.problem.setState(COPY_CUT_OFF, true);
     await this.held.prune(({ isStored, heldAt }) => !isStored || hasExpired(heldAt));
     // After a kill in mid hand-over the files are the job's, and discarding them would ruin it.
-    const jobs = await readEverybodys<{ id: string }>(this.device.storage, 'jobs');
+    const jobs = await readRecordsOfAllUsers<{ id: string }>(this.device.storage, 'jobs');
     await this.held.prune(({ id }) => jobs.some((job) => job.id === id));
   }
 

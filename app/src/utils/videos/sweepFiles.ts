@@ -3,7 +3,7 @@ import { UPLOAD_LIFETIME_MS } from '@shiftreel/core';
 import type { Device } from '../device/Device';
 import type { FileName } from '../device/Files';
 import type { VideoJob } from '../jobs/VideoJob';
-import { readEverybodys } from '../storage/readEverybodys';
+import { readRecordsOfAllUsers } from '../storage/readRecordsOfAllUsers';
 import type { HeldVideo } from './HeldVideo';
 import { filesOf } from './KeptVideo';
 import { removeFiles } from './removeFiles';
@@ -21,8 +21,8 @@ function neededBy({ id, stage }: VideoJob): FileName[] {
 export async function sweepFiles({ files, storage }: Device): Promise<void> {
   // In the order in which a video passes through them, so that one on its way is never missed.
   const names = await files.list();
-  const held = await readEverybodys<HeldVideo>(storage, 'held');
-  const jobs = await readEverybodys<VideoJob>(storage, 'jobs');
+  const held = await readRecordsOfAllUsers<HeldVideo>(storage, 'held');
+  const jobs = await readRecordsOfAllUsers<VideoJob>(storage, 'jobs');
 
   const needed = new Set([
     ...held.filter(({ heldAt }) => !hasExpired(heldAt)).flatMap(({ id }) => Object.values(filesOf(id))),
