@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { addDays, localDay } from '@shiftreel/core';
 
 import { clipPath } from '../clips/clips.ts';
@@ -36,4 +37,45 @@ test('a video dropped while signed out waits through sign-in, then asks for its 
   await app.button('Continue').click();
   await expect(page).toHaveURL(`/day/${yesterday}/video`);
   await expect(app.prediction).toContainText('180 × 320');
+});
+
+/** Blocks every write to the origin's file system in `page`, until the returned function is called. */
+async function pauseFileWrites(page: Page) {
+  const resumeHandle = await page.evaluateHandle(() => {
+    const { promise: resumed, resolve: resume } = Promise.withResolvers<void>();
+    const { createWritable } = FileSystemFileHandle.prototype;
+    FileSystemFileHandle.prototype.createWritable = async function () {
+      await resumed;
+      return createWritable.call(this);
+    };
+    return resume;
+  });
+  return () => resumeHandle.evaluate((resume) => resume());
+}
+
+test('a video that is being copied survives the opening of a second tab', async ({ app, page, context }) => {
+  const resumeFileWrites = await pauseFileWrites(page);
+  await app.pickVideo(clipPath('tiny'));
+  await app.prediction.waitFor();
+  const secondTab = await context.newPage();
+  await secondTab.goto('/');
+  await secondTab.getByText('You were setting up a video').waitFor();
+
+  await resumeFileWrites();
+  await app.button('Compress').click();
+
+  await expect(app.videoSection).toContainText('Uploaded');
+});
+
+test('a second tab reports the lost video when the copying tab closes', async ({ app, page, context }) => {
+  await pauseFileWrites(page);
+  await app.pickVideo(clipPath('tiny'));
+  await app.prediction.waitFor();
+  const secondTab = await context.newPage();
+  await secondTab.goto('/');
+  await secondTab.getByText('You were setting up a video').waitFor();
+
+  await page.close();
+
+  await expect(secondTab.getByText("Your video wasn't kept")).toBeVisible();
 });
