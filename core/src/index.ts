@@ -7,6 +7,7 @@ export * from './days.ts';
 export * from './headers.ts';
 export * from './hours.ts';
 export * from './limits.ts';
+export * from './pagePaths.ts';
 export type { Parsed } from './parsed.ts';
 export * from './reports.ts';
 export * from './resolution.ts';

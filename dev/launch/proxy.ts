@@ -2,11 +2,12 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { Socket } from 'node:net';
 
+import { PAGE_URL_PATTERNS } from '@shiftreel/core';
 import { createProxyServer } from 'httpxy';
 
 import type { Addresses } from './addresses.ts';
 
-const APP_PAGE = /^\/(|sign-in|share|day\/.*)$/;
+const APP_PAGE = new RegExp(`^(${PAGE_URL_PATTERNS.join('|').replaceAll('*', '.*')})$`);
 const METRO_FILE = /^\/(assets|_expo|symbolicate|open-stack-frame|favicon\.ico)(\/|$)|\.(bundle|map)$/;
 
 function isForMetro(url: string): boolean {

@@ -2,10 +2,8 @@ import { constants } from 'node:zlib';
 
 import compress from '@fastify/compress';
 import serveStatic from '@fastify/static';
-import { SIGN_IN_PATH } from '@shiftreel/core';
+import { PAGE_URL_PATTERNS } from '@shiftreel/core';
 import type { FastifyInstance } from 'fastify';
-
-const PAGES = ['/', `/${SIGN_IN_PATH}`, '/share', '/day/*'];
 
 /** Expo names scripts, fonts and pictures after a hash of their content. */
 const HASHED_FILE = /[.-][\da-f]{32}(@\dx)?\.\w+$/;
@@ -30,5 +28,5 @@ export async function browserApp(scope: FastifyInstance, { root }: { root: strin
       );
     },
   });
-  for (const page of PAGES) scope.get(page, (_, reply) => reply.sendFile('index.html'));
+  for (const pattern of PAGE_URL_PATTERNS) scope.get(pattern, (_, reply) => reply.sendFile('index.html'));
 }

@@ -1,5 +1,5 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { isDay, isFutureDay, localDay, SIGN_IN_PATH } from '@shiftreel/core';
+import { isDay, isFutureDay, localDay, PAGE_PATHS } from '@shiftreel/core';
 
 import type { Routes } from './Routes';
 
@@ -8,16 +8,7 @@ const HOME = { name: 'Home' };
 /** The pages' addresses in a browser. An address opens on top of the pages that lead to it, so Back works after a reload. */
 export const linking: LinkingOptions<Routes> = {
   prefixes: [],
-  config: {
-    screens: {
-      SignIn: SIGN_IN_PATH,
-      Home: '',
-      Day: 'day/:date',
-      Compression: 'day/:date/video',
-      Report: 'day/:date/report',
-      Share: 'share',
-    },
-  },
+  config: { screens: PAGE_PATHS },
   getStateFromPath(path, config) {
     const route = getStateFromPath(path, config)?.routes[0];
     if (route?.name === 'Share') return { routes: [HOME, route] };
