@@ -9,7 +9,7 @@ import { encoder } from './native/compressor';
 import { disk } from './native/disk';
 import { handles } from './native/fileSystem';
 import { isAndroid } from './native/lifecycle';
-import { switchNetwork } from './native/network';
+import { network, switchNetwork } from './native/network';
 import { notifications } from './native/notifications';
 import { keychain, runWakeTasks, wakeTasks } from './native/smallModules';
 import { killProcess } from './native/state';
@@ -49,6 +49,17 @@ test('acceptance check 5, upload resume: after 2 minutes of airplane mode at 40%
 
   expect(parseContentRange(transfers.started[0].range).start / (25 * MB)).toBeCloseTo(0.4, 2);
   await app.reach('Uploaded');
+});
+
+test('a connection reset costs under 2% of extra bytes', async () => {
+  await app.addVideo(video);
+  await app.reach('Uploading', 75);
+
+  network.isResetPending = true;
+  await app.reach('Uploaded');
+
+  const totalSentBytes = transfers.started.reduce((total, { sentBytes }) => total + sentBytes, 0);
+  expect(totalSentBytes / video.bytes.length).toBeLessThan(1.02);
 });
 
 test('a resumed upload stores the very bytes of the video, and holds 2 MB of it at a time', async () => {

@@ -17,6 +17,8 @@ export const network = phoneState(() => ({
   bytesPerSecond: 2 * 1024 * 1024,
   /** The link is up, but nothing gets through. */
   silent: false,
+  /** Resets the running upload's TCP connection once, without a NetInfo event. */
+  isResetPending: false,
   answer: async (request: HttpRequest): Promise<{ status: number; headers: object; body: string }> => {
     throw new Error(`No server answers ${request.url}`);
   },

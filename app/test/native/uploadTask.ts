@@ -58,7 +58,10 @@ export class FileSystemUploadTask {
     if (this.completing) return reply;
 
     while (!isAndroid && !this.cancelled && network.type === 'none') await tick();
-    if (isAndroid || this.cancelled) throw new Error('Unable to upload the file');
+    // OkHttp retries a request whose pooled connection was reset. iOS retries after any connection failure.
+    const retriesRequest = network.isResetPending || !isAndroid;
+    network.isResetPending = false;
+    if (!retriesRequest || this.cancelled) throw new Error('Unable to upload the file');
     return this.transfer(uri, request);
   }
 
@@ -67,7 +70,7 @@ export class FileSystemUploadTask {
     transfers.started.push(record);
     while (record.sentBytes < totalBytes) {
       await tick();
-      if (this.cancelled || network.type === 'none') break;
+      if (this.cancelled || network.type === 'none' || network.isResetPending) break;
       if (network.silent) continue;
       record.sentBytes = Math.min(
         totalBytes,

@@ -10,7 +10,7 @@ export function mustHoldForWifi({ device, preferences }: Task): boolean {
   return device.canHoldForWifi && preferences.getState().wifiOnly && device.connection.getState() !== 'wifi';
 }
 
-/** Sends the next span of the file, and gives up on it when it stalls or its connection is gone. */
+/** Sends the next span of the file, and aborts the request on a stall, a restart or a network change. */
 export function sendChunk(
   task: Task,
   stage: StageOf<'Uploading'>,
@@ -24,27 +24,35 @@ export function sendChunk(
     total: output.bytes,
   };
 
-  return withScope(task.signal, (link) => {
-    const dropIfHeld = (): void => {
-      if (mustHoldForWifi(task)) link.abort();
+  return withScope(task.signal, (request) => {
+    const abortIfWifiRequired = (): void => {
+      if (mustHoldForWifi(task)) request.abort();
     };
-    const dropIfWatched = (): void => {
-      if (watchesTransfers(device)) link.abort();
+    const abortUnlessSuspended = (): void => {
+      if (watchesTransfers(device)) request.abort();
     };
-    dropIfHeld();
-    onAbort(link.signal, task.preferences.subscribe(dropIfHeld), device.connection.subscribe(dropIfWatched));
+    abortIfWifiRequired();
+    onAbort(
+      request.signal,
+      task.preferences.subscribe(abortIfWifiRequired),
+      device.connection.subscribe(abortUnlessSuspended),
+    );
 
     return watchForStall(
       {
         background: device.background,
-        signal: link.signal,
+        signal: request.signal,
         limitMs: stallLimitMs,
         expectsProgress: () => watchesTransfers(device),
         onStall: () => new StalledChunk(),
       },
-      (signal, alive) => {
+      (signal, resetStallTimer) => {
+        let previousSentBytes = 0;
         const onProgress = (sentBytes: number): void => {
-          alive();
+          // After a connection reset the OS resends the whole range. Resuming at the server's offset sends less.
+          if (sentBytes < previousSentBytes) abortUnlessSuspended();
+          previousSentBytes = sentBytes;
+          resetStallTimer();
           task.progress.advance(task.key, (start + sentBytes) / output.bytes);
         };
         return task.uploads.append(session.url, { file: output.file, range, onProgress }, signal);
