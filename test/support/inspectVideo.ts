@@ -31,3 +31,12 @@ export async function mediaDigest(bytes: Uint8Array) {
   }
   return hash.digest('hex');
 }
+
+/** Returns the concatenated encoded packets of the primary audio track. */
+export async function readAudioBytes(bytes: Uint8Array) {
+  const audioTrack = await open(bytes).getPrimaryAudioTrack();
+  const packets: Uint8Array[] = [];
+  if (audioTrack)
+    for await (const { data } of new EncodedPacketSink(audioTrack).packets()) packets.push(data);
+  return Buffer.concat(packets);
+}

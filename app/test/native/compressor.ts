@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { AppState } from 'react-native';
 
-import { padded } from '../support/recording';
+import { padded, recording } from '../support/recording';
 import { afterNatively } from './clock';
 import { CACHE, disk, type Media, readFile, TEMPORARY, writeFile } from './disk';
 import { backgroundTime, isAndroid } from './lifecycle';
@@ -49,6 +49,8 @@ export const Compressor = {
     encoder.mostAtOnce = Math.max(encoder.mostAtOnce, ++runs.active);
     await encodeFrames(uuid, onProgress).finally(() => runs.active--);
     if (isAndroid && runs.cancelled.has(uuid)) return new Promise(() => {});
+
+    if (options.stripAudio) return writeFile(output, recording('silent', { sound: null }));
 
     const soundBitrate = media.sound ? (isAndroid ? media.sound.bitrate : 128_000) : 0;
     const size = Math.floor(((options.bitrate + soundBitrate) * media.durationSec) / 8);

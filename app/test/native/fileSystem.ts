@@ -22,8 +22,9 @@ class FileSystemFileHandle {
 
   writeBytes(bytes: Uint8Array) {
     const file = readFile(this.uri);
-    if (this.offset < file.bytes.length) file.bytes.set(bytes, this.offset);
-    else writeFile(this.uri, { bytes: Buffer.concat([file.bytes, bytes]) });
+    const end = this.offset + bytes.length;
+    if (end > file.bytes.length) writeFile(this.uri, { bytes: Buffer.concat([file.bytes], end) });
+    readFile(this.uri).bytes.set(bytes, this.offset);
     this.offset += bytes.length;
   }
 

@@ -6,6 +6,7 @@ import { CLIP_FILES, type ClipName } from '../../../test/clips/clips';
 import type { Media, StoredFile } from '../native/disk';
 
 export const PLAIN_AAC = { mimeType: 'audio/mp4a-latm', aacProfile: 2, sampleRate: 48_000, bitrate: 96_000 };
+export const PCM_AUDIO = { mimeType: 'audio/raw', aacProfile: null, sampleRate: 11_025, bitrate: 352_800 };
 
 /** Grows an MP4 to `size` with a box of noise, in which a misplaced byte shows. */
 export function padded(clip: Buffer, size: number) {

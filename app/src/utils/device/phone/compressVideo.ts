@@ -10,10 +10,14 @@ import { unlessAborted } from './unlessAborted';
 const PROGRESS_INTERVAL_MS = 250;
 const CANCEL_GRACE_MS = 5000;
 
-/** `workFolder` is where the library writes on this system, and leaves what it has not finished. */
+interface CompressorRequest extends CompressOrder {
+  stripAudio?: boolean;
+}
+
+/** `outputDirectory` is where the library writes on this OS. It leaves partial files there after a failure. */
 export async function compressVideo(
-  order: CompressOrder,
-  workFolder: Directory,
+  order: CompressorRequest,
+  outputDirectory: Directory,
   delay: Delay,
 ): Promise<void> {
   const { result, cancel } = startEncoder(order);
@@ -28,14 +32,14 @@ export async function compressVideo(
       // Android's cancel is one flag that the next order would clear, and a late one never settles.
       await Promise.race([Promise.allSettled([result]), delay(CANCEL_GRACE_MS)]);
     }
-    removePartialVideos(workFolder);
+    removePartialVideos(outputDirectory);
   }
 }
 
-export function removePartialVideos(workFolder: Directory): void {
-  // The system may have purged the whole folder.
-  if (!workFolder.exists) return;
-  for (const entry of workFolder.list()) if (entry.name.endsWith('.mp4')) entry.delete();
+export function removePartialVideos(outputDirectory: Directory): void {
+  // The OS may have purged the directory.
+  if (!outputDirectory.exists) return;
+  for (const entry of outputDirectory.list()) if (entry.name.endsWith('.mp4')) entry.delete();
 }
 
 interface Run {
@@ -43,7 +47,7 @@ interface Run {
   cancel: () => void;
 }
 
-function startEncoder({ source, encoding, signal, onProgress }: CompressOrder): Run {
+function startEncoder({ source, encoding, stripAudio, signal, onProgress }: CompressorRequest): Run {
   let runId = '';
   let reportedAt = 0;
   const cancel = (): void => Video.cancelCompression(runId);
@@ -63,6 +67,7 @@ function startEncoder({ source, encoding, signal, onProgress }: CompressOrder): 
       compressionMethod: 'manual',
       bitrate: Math.floor(encoding.videoBitrate),
       maxSize: Math.max(encoding.width, encoding.height),
+      stripAudio,
       // Every frame: one percent of a long video can take long enough to look like a stall.
       progressDivider: 0,
       getCancellationId: (id) => (runId = id),

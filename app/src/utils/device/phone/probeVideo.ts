@@ -1,13 +1,11 @@
-import { CustomSource } from 'mediabunny';
-
 import { withOpenFile } from '../../videos/withOpenFile';
 import { DeviceError } from '../DeviceError';
 import type { VideoFacts } from '../Encoder';
 import type { FileName, OpenFile } from '../Files';
 import { codecName } from '../shared/codecName';
 import { withRecording } from '../shared/withRecording';
+import { createFileSource } from './createFileSource';
 import { earlyFrame } from './earlyFrame';
-import { ownFile } from './folders';
 import { phoneFiles } from './phoneFiles';
 import type { System } from './System';
 
@@ -22,7 +20,7 @@ export async function probeVideo(name: FileName, system: System): Promise<VideoF
   if (!container || container.durationSec <= 0) throw new DeviceError('notVideo');
 
   const { pictureCodec, soundCodec, ...facts } = container;
-  const audioBitrate = soundCodec ? await system.soundBitrate(ownFile(name).uri) : 0;
+  const audioBitrate = soundCodec ? await system.measureAudioBitrate(name) : 0;
 
   let unsupported: VideoFacts['unsupported'] = null;
   if (!(await canDecode(name))) unsupported = { track: 'picture', codec: pictureCodec };
@@ -32,12 +30,7 @@ export async function probeVideo(name: FileName, system: System): Promise<VideoF
 
 /** The compressor's own probe ignores rotation and sound, and on iOS never answers for a file without a picture. */
 function readContainer(file: OpenFile): Promise<Container> {
-  const source = new CustomSource({
-    getSize: () => file.size,
-    read: (start, end) => file.read(start, end - start),
-    prefetchProfile: 'fileSystem',
-  });
-  return withRecording(source, async ({ picture, sound, durationSec }) => ({
+  return withRecording(createFileSource(file), async ({ picture, sound, durationSec }) => ({
     bytes: file.size,
     durationSec,
     width: await picture.getDisplayWidth(),

@@ -29,7 +29,7 @@ export function createIosSystem(onScreen: Watchable<boolean>): System {
       needsScreen: true,
       compress: (order) => withScreenOn(onScreen, () => compressVideo(order, temporaryFolder, delay)),
     },
-    soundBitrate: () => Promise.resolve(AUDIO_BITRATE),
+    measureAudioBitrate: () => Promise.resolve(AUDIO_BITRATE),
     // Each wake in the background doubles the wait before the next transfer may start.
     transport: { spanBytes: Infinity, runBySystem: true },
     delay,
