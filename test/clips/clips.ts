@@ -23,6 +23,8 @@ export const CLIP_FILES = {
   /** 44.1 kHz AAC, too heavy to be copied. */
   mono: 'mono.mp4',
   pcm: 'pcm.mov',
+  /** `tiny` with Opus audio that starts 1.5 s before the first video frame, 4.5 s in total. */
+  delayedVideo: 'delayed-video.mkv',
   heavySound: '320-kbps-sound.mp4',
   /** VP8 and Opus, as a browser's recorder writes them. */
   noDuration: 'no-duration.webm',

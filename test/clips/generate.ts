@@ -47,6 +47,13 @@ const RECIPES: Record<ClipName, Partial<typeof USUAL>> = {
   silent: { audio: '-an' },
   mono: { audio: '-c:a aac -b:a 176k -ac 1 -ar 44100' },
   pcm: { audio: '-c:a pcm_s16le -ar 11025' },
+  delayedVideo: {
+    ...TINY,
+    seconds: 4.5,
+    filter: 'setpts=PTS+1.5/TB',
+    audio: WEBM_SOUND,
+    container: '-copyts',
+  },
   heavySound: { audio: '-c:a aac -b:a 320k -aac_coder fast' },
   noDuration: {
     video: '-c:v libvpx -b:v 600k -minrate 600k -maxrate 600k',

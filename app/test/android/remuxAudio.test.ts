@@ -10,6 +10,7 @@ import { minimize } from '../native/lifecycle';
 import { filesLeft, HALF, type PhoneApp, signedInApp, TODAY } from '../support/PhoneApp';
 import { PCM_AUDIO, PLAIN_AAC, recording } from '../support/recording';
 
+const OPUS_AUDIO = { ...PLAIN_AAC, mimeType: 'audio/opus', aacProfile: null };
 const pcmVideo = recording('pcm', { size: MB, sound: PCM_AUDIO });
 
 let app: PhoneApp;
@@ -32,7 +33,7 @@ function runDuringRemux(callback: () => void) {
 
 test.each([
   ['PCM', 'pcm', PCM_AUDIO],
-  ['Opus', 'noDuration', { ...PLAIN_AAC, mimeType: 'audio/opus', aacProfile: null }],
+  ['Opus', 'noDuration', OPUS_AUDIO],
   ['AAC that Android reports as HE-AAC', 'mono', { ...PLAIN_AAC, aacProfile: 5 }],
   ['AAC that Android reports at 96 kHz', 'mono', { ...PLAIN_AAC, sampleRate: 96_000 }],
   ['a track that MediaExtractor does not list', 'pcm', null],
@@ -51,6 +52,16 @@ test('both tracks of the remuxed video have the duration of the original', async
   expect(await inspectVideo(app.uploaded)).toMatchObject({
     picture: { codec: 'avc', durationSec: expect.closeTo(3) },
     sound: { codec: 'pcm-s16', durationSec: expect.closeTo(3) },
+  });
+});
+
+test('video that starts after its audio keeps its offset', async () => {
+  await app.addVideo(recording('delayedVideo', { size: MB, sound: OPUS_AUDIO }), HALF);
+  await app.reach('Uploaded');
+
+  expect(await inspectVideo(app.uploaded)).toMatchObject({
+    picture: { durationSec: expect.closeTo(4.5, 1) },
+    sound: { durationSec: expect.closeTo(4.5, 1) },
   });
 });
 

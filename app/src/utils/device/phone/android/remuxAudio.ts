@@ -20,7 +20,7 @@ import type { Delay } from '../System';
 import { throwAsFault } from '../throwAsFault';
 import { unlessAborted } from '../unlessAborted';
 
-/** The codecs that Chromium plays from an MP4. */
+/** Managers watch the video in a browser, so these are the codecs that Chromium plays from an MP4. */
 const REMUX_CODECS: AudioCodec[] = [
   'aac',
   'mp3',
@@ -46,7 +46,7 @@ export function measureRemuxBitrate(name: FileName): Promise<number | null> {
 
 /** Adds the audio track of `order.source` to `order.output`, which has only video. Nothing is re-encoded. */
 export async function remuxAudio(order: CompressOrder, delay: Delay): Promise<void> {
-  const reportProgress = async (fraction: number): Promise<void> => {
+  const reportProgressAndYield = async (fraction: number): Promise<void> => {
     order.onProgress(fraction);
     // File I/O is synchronous, so this lets the JS thread handle touch events.
     await unlessAborted(delay(0), order.signal);
@@ -56,7 +56,9 @@ export async function remuxAudio(order: CompressOrder, delay: Delay): Promise<vo
   try {
     await withRecordingFile(order.output, (compressed) =>
       withRecordingFile(order.source, (original) =>
-        writeMp4(remuxedFile, (output) => copyTracks({ compressed, original, output }, reportProgress)),
+        writeMp4(remuxedFile, (output) =>
+          copyTracks({ compressed, original, output }, reportProgressAndYield),
+        ),
       ),
     );
     await remuxedFile.move(ownFile(order.output), { overwrite: true });
@@ -96,7 +98,7 @@ async function writeMp4(file: File, writeTracks: (output: Output) => Promise<voi
 
 async function copyTracks(
   { compressed, original, output }: { compressed: Recording; original: Recording; output: Output },
-  reportProgress: (fraction: number) => Promise<void>,
+  reportProgressAndYield: (fraction: number) => Promise<void>,
 ): Promise<void> {
   const options = {
     output,
@@ -105,20 +107,26 @@ async function copyTracks(
     copy: { mode: 'forced' },
     showWarnings: false,
   } as const;
-  const video = await Conversion.init({ ...options, input: compressed.input, audio: { discard: true } });
+  // The compressor moves the first video frame to timestamp 0. A negative trim start restores its offset.
+  const videoOffsetSec = Math.max(0, (await original.picture.getFirstTimestamp()) - original.startSec);
+  const video = await Conversion.init({
+    ...options,
+    input: compressed.input,
+    audio: { discard: true },
+    trim: { start: -videoOffsetSec },
+  });
   const audio = await Conversion.init({
     ...options,
     input: original.input,
     video: { discard: true },
-    // The compressor moves the first video frame to timestamp 0.
-    trim: { start: Math.max(0, await original.picture.getFirstTimestamp()) },
+    trim: { start: original.startSec },
   });
 
   await output.start();
   for (let until = INTERLEAVE_SEC; until < original.durationSec; until += INTERLEAVE_SEC) {
     await video.execute({ until });
     await audio.execute({ until });
-    await reportProgress(until / original.durationSec);
+    await reportProgressAndYield(until / original.durationSec);
   }
   await video.execute();
   await audio.execute();
