@@ -2,7 +2,7 @@ import type { Storage } from '../device/Storage';
 import { type Collection, prefixOf } from './prefixOf';
 import { readRecords } from './readRecords';
 
-/** A collection's stored records, of all who have used this device. Only for deciding which files are needed. */
+/** Returns the records of `collection` for every user of this device. Use it only to find files in use. */
 export async function readRecordsOfAllUsers<Value>(
   storage: Storage,
   collection: Collection,

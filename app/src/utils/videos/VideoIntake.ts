@@ -6,13 +6,13 @@ import type { OfferedVideo, PickerSource } from '../device/VideoPicker';
 import type { Watchable } from '../device/Watchable';
 import { readRecordsOfAllUsers } from '../storage/readRecordsOfAllUsers';
 import type { RecordStore } from '../storage/RecordStore';
+import { acquireCopyLock, waitForCopyLockRelease } from './copyLock';
 import type { HeldVideo } from './HeldVideo';
 import { COPY_CUT_OFF, type IntakeProblem, intakeProblemFor } from './IntakeProblem';
 import { keepVideo } from './keepVideo';
 import { filesOf, type KeptVideo } from './KeptVideo';
 import { removeFiles } from './removeFiles';
 import { hasExpired } from './sweepFiles';
-import { acquireWindowLock, waitForLockRelease } from './windowLock';
 
 /** Takes videos in from the picker and the share sheet, and holds the latest through sign-in and restarts. */
 export class VideoIntake {
@@ -28,12 +28,12 @@ export class VideoIntake {
   async load(): Promise<void> {
     await this.held.load();
     await this.held.prune(({ heldAt }) => hasExpired(heldAt));
-    for (const { id, isStored } of this.held.all()) {
-      if (!isStored) void this.discardIfInterrupted(id);
-    }
     // After a kill in mid hand-over the files are the job's, and discarding them would ruin it.
     const jobs = await readRecordsOfAllUsers<{ id: string }>(this.device.storage, 'jobs');
     await this.held.prune(({ id }) => jobs.some((job) => job.id === id));
+    for (const { id, isStored } of this.held.all()) {
+      if (!isStored) void this.discardIfInterrupted(id);
+    }
   }
 
   start(): void {
@@ -81,7 +81,7 @@ export class VideoIntake {
   /** An interrupted copy cannot resume, because the picker's access grant has expired. */
   private async discardIfInterrupted(id: string): Promise<void> {
     // Another window may still be copying it.
-    await waitForLockRelease(this.device.background, id);
+    await waitForCopyLockRelease(this.device.background, id);
     if (this.held.get(id)?.isStored !== false) return;
     this.problem.setState(COPY_CUT_OFF, true);
     await this.drop(id);
@@ -114,7 +114,7 @@ export class VideoIntake {
   private async keep(offered: OfferedVideo, held: HeldVideo): Promise<void> {
     const { id } = held;
     try {
-      acquireWindowLock(this.device.background, id);
+      acquireCopyLock(this.device.background, id);
       // The record comes first, or a sweep would take the files for strays.
       await this.held.put(id, held);
       await keepVideo(this.device, offered, id, (learned) => this.amend(id, learned));
