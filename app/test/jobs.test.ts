@@ -83,6 +83,18 @@ test.each([
   expect([holdsPosition(located.bytes), holdsPosition(app.uploaded)]).toEqual([true, false]);
 });
 
+test('the location scan of a file with 5000 boxes yields to the event loop', async () => {
+  const fragmentedVideo = recording('fragmented');
+  const emptyBoxes = Array(5000).fill(Buffer.from('\0\0\0\x08free'));
+  fragmentedVideo.bytes = Buffer.concat([fragmentedVideo.bytes, ...emptyBoxes]);
+
+  await app.addVideo(fragmentedVideo);
+  await pass(200);
+  expect(app.job.stage.state).toBe('Queued');
+
+  await app.reach('Uploaded');
+});
+
 test('an output that the library left silent fails the job', async () => {
   encoder.mangledTo = recording('silent', { sound: null }).media;
   await app.addVideo(recording('mono', { size: 4 * MB }), HALF);

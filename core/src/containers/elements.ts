@@ -31,6 +31,7 @@ const BLOCK_TIMESTAMP_AND_FLAGS_BYTES = 3;
 
 export interface Element {
   id: number;
+  start: number;
   body: Span;
   /** True when the element claims more bytes than there are. `body` covers those that exist. */
   cutShort: boolean;
@@ -106,6 +107,7 @@ export async function firstElementIn(file: ReadableFile, { start, end }: Span): 
   const claimedEnd = bodyBytes === null ? end : bodyStart + bodyBytes;
   return {
     id: bigEndian(id),
+    start,
     body: { start: bodyStart, end: Math.min(claimedEnd, end) },
     cutShort: claimedEnd > end,
     openEnded: bodyBytes === null,

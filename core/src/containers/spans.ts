@@ -17,14 +17,6 @@ export function skip({ start, end }: Span, bytes: number): Span {
   return { start: Math.min(start + bytes, end), end };
 }
 
-export function spansOverlap(first: Span, second: Span): boolean {
-  return first.start < second.end && second.start < first.end;
-}
-
-export function containsSpan(outer: Span, inner: Span): boolean {
-  return outer.start <= inner.start && inner.end <= outer.end;
-}
-
 /** Reads no more than `limit` bytes, whatever length a damaged file claims for the span. */
 export function readStart(file: ReadableFile, { start, end }: Span, limit: number): Promise<Uint8Array> {
   return file.read(start, Math.min(limit, end - start));

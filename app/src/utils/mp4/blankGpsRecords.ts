@@ -3,9 +3,9 @@ import { type Box, latin1, readStart, skip } from '@shiftreel/core';
 import type { OpenFile } from '../device/Files';
 import { blankSpan } from './blankSpan';
 import { findBox } from './findBox';
+import { VERSION_AND_COUNT_BYTES } from './headerSizes';
 import { readIntegers } from './readIntegers';
 
-const VERSION_AND_COUNT_BYTES = 8;
 /** A record starts with its 32-bit size and this signature. */
 const RECORD_SIGNATURE = 'freeGPS ';
 const RECORD_HEADER_BYTES = 4 + RECORD_SIGNATURE.length;

@@ -5,6 +5,7 @@ import { blankBox } from './blankBox';
 import { blankSpan } from './blankSpan';
 import { findBox } from './findBox';
 import { findBoxes } from './findBoxes';
+import { VERSION_AND_COUNT_BYTES, VERSION_BYTES } from './headerSizes';
 import { namesLocation } from './namesLocation';
 
 const CONTAINER_TYPES = ['trak', 'udta'];
@@ -12,8 +13,6 @@ const CONTAINER_TYPES = ['trak', 'udta'];
 const OPAQUE_TYPES = ['uuid', 'free', 'skip'];
 const META_STRUCTURE_TYPES = ['hdlr', 'mhdr', 'keys', 'ilst'];
 
-const VERSION_BYTES = 4;
-const KEY_COUNT_BYTES = 4;
 const VALUE_TYPE_AND_LOCALE_BYTES = 8;
 
 /** Blanks the metadata that may contain a location in `parent`, a `moov` box or one of its descendants. */
@@ -60,7 +59,7 @@ async function findDescriptiveKeyIndexes(file: OpenFile, metaChildren: Span): Pr
   if (!keys) return keyIndexes;
 
   let keyIndex = 0;
-  for await (const key of boxesIn(file, skip(keys.body, VERSION_BYTES + KEY_COUNT_BYTES))) {
+  for await (const key of boxesIn(file, skip(keys.body, VERSION_AND_COUNT_BYTES))) {
     keyIndex += 1;
     if (!(await namesLocation(file, key.body))) keyIndexes.add(keyIndex);
   }

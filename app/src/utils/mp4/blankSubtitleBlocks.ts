@@ -12,8 +12,6 @@ import type { OpenFile } from '../device/Files';
 import { blankSpan } from './blankSpan';
 
 const SUBTITLE_TRACK_TYPE = 0x11;
-const BLOCK_CONTAINER_IDS = [ELEMENT.cluster, ELEMENT.blockGroup];
-const BLOCK_IDS = [ELEMENT.simpleBlock, ELEMENT.block];
 
 /** Zeroes the subtitles of a Matroska file, because converters copy a drone's GPS subtitles into it. */
 export async function blankSubtitleBlocks(file: OpenFile, segment: Element): Promise<void> {
@@ -22,10 +20,24 @@ export async function blankSubtitleBlocks(file: OpenFile, segment: Element): Pro
 
   for await (const element of walkClusters(file, segment)) {
     if (element.id === ELEMENT.cluster) await removeChecksum(file, element);
-    if (!BLOCK_IDS.includes(element.id)) continue;
-    const block = await readBlock(file, element);
-    if (block?.trackNumber && trackNumbers.includes(block.trackNumber)) await blankSpan(file, block.payload);
+    const blockElement = await findBlockElement(file, element);
+    const block = blockElement && (await readBlock(file, blockElement));
+    if (!block?.trackNumber || !trackNumbers.includes(block.trackNumber)) continue;
+    await blankSpan(file, block.payload);
+    // ffmpeg skips the rest of a cluster after a zero-filled WebVTT block.
+    await convertToVoid(file, element);
   }
+}
+
+/** Returns `element` if it is a SimpleBlock, or its Block child if it is a BlockGroup. */
+async function findBlockElement(file: OpenFile, element: Element): Promise<Element | null> {
+  if (element.id === ELEMENT.blockGroup) return findChild(file, element, ELEMENT.block);
+  return element.id === ELEMENT.simpleBlock ? element : null;
+}
+
+async function findChild(file: OpenFile, parent: Element, id: number): Promise<Element | null> {
+  for await (const child of descendants(file, parent, [id])) return child;
+  return null;
 }
 
 async function findSubtitleTrackNumbers(file: OpenFile, segment: Element): Promise<number[]> {
@@ -43,8 +55,8 @@ async function findSubtitleTrackNumbers(file: OpenFile, segment: Element): Promi
 
 /** Returns 0 if `parent` has no child with `id`. */
 async function readIntegerChild(file: OpenFile, parent: Element, id: number): Promise<number> {
-  for await (const child of descendants(file, parent, [id])) return readNumber(file, child);
-  return 0;
+  const child = await findChild(file, parent, id);
+  return child ? readNumber(file, child) : 0;
 }
 
 /** Iterates in file order without recursion, because a cluster of unknown size would nest all later ones. */
@@ -52,13 +64,18 @@ async function* walkClusters(file: OpenFile, segment: Element): AsyncGenerator<E
   let element = await firstElementIn(file, segment.body);
   while (element) {
     yield element;
-    const start = BLOCK_CONTAINER_IDS.includes(element.id) ? element.body.start : element.body.end;
+    const start = element.id === ELEMENT.cluster ? element.body.start : element.body.end;
     element = await firstElementIn(file, { start, end: segment.body.end });
   }
 }
 
-/** Converts the optional CRC-32 element of `cluster` to a Void element, since blanking invalidates it. */
+/** Removes the optional CRC-32 element of `cluster`, since blanking invalidates it. */
 async function removeChecksum(file: OpenFile, cluster: Element): Promise<void> {
   const firstChild = await firstElementIn(file, cluster.body);
-  if (firstChild?.id === ELEMENT.checksum) await file.write(cluster.body.start, Uint8Array.of(ELEMENT.void));
+  if (firstChild?.id === ELEMENT.checksum) await convertToVoid(file, firstChild);
+}
+
+/** `element` must have a 1-byte id. */
+function convertToVoid(file: OpenFile, element: Element): Promise<void> {
+  return file.write(element.start, Uint8Array.of(ELEMENT.void));
 }

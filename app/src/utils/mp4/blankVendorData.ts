@@ -1,18 +1,18 @@
-import { bytesOf, type Span, spansOverlap } from '@shiftreel/core';
+import { bytesOf } from '@shiftreel/core';
 
 import type { OpenFile } from '../device/Files';
 import { blankBox } from './blankBox';
 import { blankSpan } from './blankSpan';
-import { readChunkSpans } from './readChunkSpans';
-import { readRunsOfFragment } from './readFragmentRuns';
 import type { Movie } from './readMovie';
+import { readSampleSpans } from './readSampleSpans';
+import { SpanIndex } from './SpanIndex';
 
 /** The top-level boxes that a player needs. */
 const PLAYBACK_TYPES = ['ftyp', 'styp', 'moov', 'mdat', 'wide', 'moof', 'mfra', 'sidx', 'ssix'];
 /** A `free` box of size 0, which extends to the end of the file. */
 const FINAL_FREE_HEADER = [...bytesOf('\0\0\0\0free')];
 
-/** Blanks all other top-level boxes and any bytes after the last box, where cameras store their own formats. */
+/** Blanks top-level boxes not in `PLAYBACK_TYPES` and bytes after the last box, which hold vendor formats. */
 export async function blankVendorData(file: OpenFile, movie: Movie): Promise<void> {
   const vendorBoxes = movie.topLevelBoxes.filter(
     ({ type, body }) => !PLAYBACK_TYPES.includes(type) && body.end > body.start,
@@ -22,22 +22,11 @@ export async function blankVendorData(file: OpenFile, movie: Movie): Promise<voi
   if (vendorBoxes.length === 0 && !hasTrailer) return;
 
   // A file with a wrong `mdat` size still plays, although its frames then parse as vendor data.
-  const playbackSpans = await readPlaybackSpans(file, movie);
-  const overlapsPlayback = (span: Span): boolean => playbackSpans.some((other) => spansOverlap(span, other));
+  const playbackTracks = movie.tracks.filter((track) => !track.mayContainLocation);
+  const playbackSamples = new SpanIndex(await readSampleSpans(file, movie, playbackTracks));
 
   for (const box of vendorBoxes) {
-    if (!overlapsPlayback({ start: box.start, end: box.body.end })) await blankBox(file, box);
+    if (!playbackSamples.overlapsSpan({ start: box.start, end: box.body.end })) await blankBox(file, box);
   }
-  if (hasTrailer && !overlapsPlayback(trailer)) await blankSpan(file, trailer, FINAL_FREE_HEADER);
-}
-
-async function readPlaybackSpans(file: OpenFile, movie: Movie): Promise<Span[]> {
-  const spanLists: Span[][] = [];
-  for (const track of movie.tracks) {
-    if (!track.mayContainLocation) spanLists.push(await readChunkSpans(file, track));
-  }
-  for (const box of movie.topLevelBoxes) {
-    if (box.type === 'moof') spanLists.push(await readRunsOfFragment(file, movie, box));
-  }
-  return spanLists.flat();
+  if (hasTrailer && !playbackSamples.overlapsSpan(trailer)) await blankSpan(file, trailer, FINAL_FREE_HEADER);
 }

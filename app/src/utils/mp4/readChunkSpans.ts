@@ -1,11 +1,10 @@
 import type { ReadableFile, Span } from '@shiftreel/core';
 
 import { findBox } from './findBox';
+import { VERSION_AND_COUNT_BYTES, VERSION_BYTES } from './headerSizes';
 import { readIntegers } from './readIntegers';
 import type { Track } from './readMovie';
 
-const VERSION_BYTES = 4;
-const VERSION_AND_COUNT_BYTES = 8;
 /** An `stsc` entry is the first chunk's number, its sample count and a sample description index. */
 const STSC_FIELD_COUNT = 3;
 
@@ -16,14 +15,16 @@ export async function readChunkSpans(file: ReadableFile, { sampleTable }: Track)
   const stsz = await findBox(file, sampleTable, 'stsz');
   const [fixedSize, , ...sampleSizes] = await readIntegers(file, stsz, { headerBytes: VERSION_BYTES });
 
-  let sampleCount = 0;
+  let samplesPerChunk = 0;
   let sampleIndex = 0;
   return chunkOffsets.map((start, chunkIndex) => {
-    sampleCount = sampleCountByFirstChunk.get(chunkIndex + 1) ?? sampleCount;
+    samplesPerChunk = sampleCountByFirstChunk.get(chunkIndex + 1) ?? samplesPerChunk;
     const chunkBytes = fixedSize
-      ? fixedSize * sampleCount
-      : sampleSizes.slice(sampleIndex, sampleIndex + sampleCount).reduce((total, size) => total + size, 0);
-    sampleIndex += sampleCount;
+      ? fixedSize * samplesPerChunk
+      : sampleSizes
+          .slice(sampleIndex, sampleIndex + samplesPerChunk)
+          .reduce((total, size) => total + size, 0);
+    sampleIndex += samplesPerChunk;
     return { start, end: start + chunkBytes };
   });
 }
@@ -41,8 +42,8 @@ async function readSampleCounts(file: ReadableFile, sampleTable: Span): Promise<
   const fields = await readIntegers(file, stsc, { headerBytes: VERSION_AND_COUNT_BYTES });
   const sampleCounts = new Map<number, number>();
   for (let index = 0; index < fields.length; index += STSC_FIELD_COUNT) {
-    const [firstChunk = 0, sampleCount = 0] = fields.slice(index, index + STSC_FIELD_COUNT);
-    sampleCounts.set(firstChunk, sampleCount);
+    const [firstChunk = 0, samplesPerChunk = 0] = fields.slice(index, index + STSC_FIELD_COUNT);
+    sampleCounts.set(firstChunk, samplesPerChunk);
   }
   return sampleCounts;
 }

@@ -1,4 +1,4 @@
-import { type Box, boxesIn, containsSpan, type ReadableFile, type Span } from '@shiftreel/core';
+import type { Box, ReadableFile, Span } from '@shiftreel/core';
 
 import { findBox } from './findBox';
 import { findBoxes } from './findBoxes';
@@ -34,16 +34,8 @@ interface FragmentHeader {
   sampleSize?: number;
 }
 
-/** Yields the sample runs of a fragmented MP4, except corrupt ones that lie outside their fragment's `mdat`. */
-export async function* readFragmentRuns(file: ReadableFile, movie: Movie): AsyncGenerator<SampleRun> {
-  let runs: SampleRun[] = [];
-  for await (const box of boxesIn(file, { start: movie.moov.body.end, end: file.size })) {
-    if (box.type === 'moof') runs = await readRunsOfFragment(file, movie, box);
-    if (box.type === 'mdat') yield* runs.filter((run) => containsSpan(box.body, run));
-  }
-}
-
-export async function readRunsOfFragment(file: ReadableFile, movie: Movie, moof: Box): Promise<SampleRun[]> {
+/** Returns the sample runs that the `moof` box of a fragmented MP4 lists. */
+export async function readFragmentRuns(file: ReadableFile, movie: Movie, moof: Box): Promise<SampleRun[]> {
   const runs: SampleRun[] = [];
   let previousEnd = moof.start;
   for (const traf of await findBoxes(file, moof.body, ['traf'])) {

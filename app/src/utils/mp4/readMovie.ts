@@ -1,8 +1,8 @@
 import {
   type Box,
+  boxesIn,
   KB,
   latin1,
-  outerBoxes,
   type ReadableFile,
   readStart,
   skip,
@@ -39,7 +39,7 @@ export interface Movie {
 /** Returns null if `file` has no `moov` box. */
 export async function readMovie(file: ReadableFile): Promise<Movie | null> {
   const topLevelBoxes: Box[] = [];
-  for await (const box of outerBoxes(file)) topLevelBoxes.push(box);
+  for await (const box of boxesIn(file, { start: 0, end: file.size })) topLevelBoxes.push(box);
   const moov = topLevelBoxes.find(({ type }) => type === 'moov');
   if (!moov) return null;
   return {

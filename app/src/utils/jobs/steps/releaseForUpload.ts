@@ -5,6 +5,7 @@ import { removeLocation } from '../../mp4/removeLocation';
 import { withOpenFile } from '../../videos/withOpenFile';
 import { FILE_MISSING, JobError } from '../JobFailure';
 import { record, type Task } from '../Task';
+import { createYieldingFile } from './createYieldingFile';
 
 export async function requireFile({ device }: Task, file: FileName, bytes: number): Promise<void> {
   if ((await device.files.size(file)) !== bytes) throw new JobError(FILE_MISSING);
@@ -17,6 +18,8 @@ export async function releaseForUpload(
   { bytes, width, height }: Resolution & { bytes: number },
 ): Promise<void> {
   await requireFile(task, file, bytes);
-  await withOpenFile(task.device.files, file, removeLocation);
+  await withOpenFile(task.device.files, file, (openFile) =>
+    removeLocation(createYieldingFile(openFile, task)),
+  );
   await record(task, { type: 'compressed', output: { file, bytes, width, height } });
 }
