@@ -1,10 +1,11 @@
 import { finished, type Readable } from 'node:stream';
 
-import { MB, type Span } from '@shiftreel/core';
+import { KB, type Span } from '@shiftreel/core';
 
 import { bodyTooLong } from './upload-refusals.ts';
 
-const BATCH_BYTES = MB;
+/** With 1 MB, the buffers of 50 concurrent uploads trigger repeated major garbage collections. */
+const BATCH_BYTES = 512 * KB;
 
 /**
  * Reads a request's body in large batches, leaving out the bytes below `offset`.
