@@ -13,11 +13,6 @@ export class SpanIndex {
     return candidate !== undefined && candidate.end > start;
   }
 
-  containsSpan({ start, end }: Span): boolean {
-    const candidate = this.findLastStartingBefore(end);
-    return candidate !== undefined && candidate.start <= start && end <= candidate.end;
-  }
-
   private findLastStartingBefore(offset: number): Span | undefined {
     let lowIndex = 0;
     let highIndex = this.sortedSpans.length;

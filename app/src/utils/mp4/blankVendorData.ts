@@ -3,12 +3,10 @@ import { bytesOf } from '@shiftreel/core';
 import type { OpenFile } from '../device/Files';
 import { blankBox } from './blankBox';
 import { blankSpan } from './blankSpan';
-import type { Movie } from './readMovie';
+import { type Movie, PLAYBACK_TYPES } from './readMovie';
 import { readSampleSpans } from './readSampleSpans';
 import { SpanIndex } from './SpanIndex';
 
-/** The top-level boxes that a player needs. */
-const PLAYBACK_TYPES = ['ftyp', 'styp', 'moov', 'mdat', 'wide', 'moof', 'mfra', 'sidx', 'ssix'];
 /** A `free` box of size 0, which extends to the end of the file. */
 const FINAL_FREE_HEADER = [...bytesOf('\0\0\0\0free')];
 

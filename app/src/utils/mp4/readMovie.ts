@@ -13,6 +13,8 @@ import { findBox } from './findBox';
 import { findBoxes } from './findBoxes';
 import { readIntegers } from './readIntegers';
 
+/** The top-level boxes that a player needs. */
+export const PLAYBACK_TYPES = ['ftyp', 'styp', 'moov', 'mdat', 'wide', 'moof', 'mfra', 'sidx', 'ssix'];
 /** Video, its alpha or depth layer, audio and timecode. */
 const PLAYBACK_HANDLERS = ['vide', 'auxv', 'soun', 'tmcd'];
 const APPLE_METADATA_FORMAT = 'mebx';
@@ -30,7 +32,8 @@ export interface Track {
 /** The structure of an MP4 or MOV file. */
 export interface Movie {
   topLevelBoxes: Box[];
-  moov: Box;
+  /** Usually one. An editor that appends a new `moov` box can leave the previous one in the file. */
+  moovBoxes: Box[];
   tracks: Track[];
   /** By track id, for fragments that state no sample size. */
   defaultSampleSizes: Map<number, number>;
@@ -40,13 +43,17 @@ export interface Movie {
 export async function readMovie(file: ReadableFile): Promise<Movie | null> {
   const topLevelBoxes: Box[] = [];
   for await (const box of boxesIn(file, { start: 0, end: file.size })) topLevelBoxes.push(box);
-  const moov = topLevelBoxes.find(({ type }) => type === 'moov');
-  if (!moov) return null;
+  const moovBoxes = topLevelBoxes.filter(({ type }) => type === 'moov');
+  const [firstMoov] = moovBoxes;
+  if (!firstMoov) return null;
+
+  const tracks: Track[] = [];
+  for (const moov of moovBoxes) tracks.push(...(await readTracks(file, moov)));
   return {
     topLevelBoxes,
-    moov,
-    tracks: await readTracks(file, moov),
-    defaultSampleSizes: await readDefaultSampleSizes(file, moov),
+    moovBoxes,
+    tracks,
+    defaultSampleSizes: await readDefaultSampleSizes(file, firstMoov),
   };
 }
 

@@ -91,6 +91,7 @@ const FILES_WITH_POSITION = {
   ),
   'in the XML of a `meta` box': box('moov', box('meta', '\0\0\0\0', box('xml ', CLIP_POSITION))),
   'in padding that an editor left behind': box('moov', box('free', position)),
+  'in a second `moov` box': Buffer.concat([box('moov'), box('moov', position)]),
   'between fragments': Buffer.concat([
     box('moov'),
     fragments(2, 100),
@@ -149,6 +150,16 @@ test('frames outside an `mdat` box with a wrong size are unchanged', async () =>
   original.writeUInt32BE(8, original.indexOf('mdat') - 4);
 
   expect((await removeLocationFrom(original)).usage.writtenBytes).toBe(0);
+});
+
+test('GPS subtitles outside an `mdat` box with a wrong size are zeroed', async () => {
+  const original = clipBytes('gpsSubtitles');
+  // Shrinks `mdat` to its header. Its former body then parses as a box of an unknown type.
+  const mdatOffset = original.indexOf('mdat') - 4;
+  original.writeUInt32BE(original.readUInt32BE(mdatOffset) - 8, mdatOffset + 8);
+  original.writeUInt32BE(8, mdatOffset);
+
+  expect(holdsPosition((await removeLocationFrom(original)).bytes)).toBe(false);
 });
 
 test('a GPS index that points at frames causes no write', async () => {

@@ -10,8 +10,8 @@ import { blankVendorData } from './blankVendorData';
 import { readMovie } from './readMovie';
 
 /**
- * Blanks all data that may contain a GPS location in an MP4, MOV, WebM or Matroska file. No offset changes,
- * so video and audio samples stay intact, and an interrupted call can be repeated.
+ * Blanks the tags, tracks and vendor data that may hold a GPS location in an MP4, MOV, WebM or Matroska file.
+ * No offset changes, so video and audio samples stay intact, and an interrupted call can be repeated.
  */
 export async function removeLocation(file: OpenFile): Promise<void> {
   const segment = await findSegment(file);
@@ -24,7 +24,9 @@ export async function removeLocation(file: OpenFile): Promise<void> {
   const movie = await readMovie(file);
   if (!movie) return;
   await blankLocationTracks(file, movie);
-  await blankLocationBoxes(file, movie.moov);
-  await blankGpsRecords(file, movie.moov);
+  for (const moov of movie.moovBoxes) {
+    await blankLocationBoxes(file, moov);
+    await blankGpsRecords(file, moov);
+  }
   await blankVendorData(file, movie);
 }
