@@ -1,12 +1,4 @@
-import {
-  descendants,
-  type Element,
-  ELEMENT,
-  elementsIn,
-  firstElementIn,
-  readNumber,
-  skip,
-} from '@shiftreel/core';
+import { descendants, type Element, ELEMENT, firstElementIn, readNumber, skip } from '@shiftreel/core';
 
 import type { OpenFile } from '../device/Files';
 import { blankSpan } from './blankSpan';
@@ -16,16 +8,23 @@ const VOID_HEADER_BYTES = 5;
 const FOUR_BYTE_SIZE = 0x10;
 
 /** No recorder puts a position into Matroska, but converters copy a phone's position into its tags. */
-export async function blankLocationTags(file: OpenFile, segment: Element): Promise<void> {
-  for await (const tags of tagLists(file, segment)) {
+export async function blankLocationTags(
+  file: OpenFile,
+  segment: Element,
+  headerElements: Element[],
+): Promise<void> {
+  for await (const tags of findTagsElements(file, segment, headerElements)) {
     if (await hasLocation(file, tags)) await empty(file, tags);
   }
 }
 
-/** Tags come before the picture, or else the index there says where they are. */
-async function* tagLists(file: OpenFile, segment: Element): AsyncGenerator<Element> {
-  for await (const element of elementsIn(file, segment.body)) {
-    if (element.id === ELEMENT.cluster) return;
+/** A Tags element is either one of `headerElements` or listed in their SeekHead. */
+async function* findTagsElements(
+  file: OpenFile,
+  segment: Element,
+  headerElements: Element[],
+): AsyncGenerator<Element> {
+  for (const element of headerElements) {
     if (element.id === ELEMENT.tags) yield element;
     if (element.id !== ELEMENT.seekHead) continue;
     for await (const position of descendants(file, element, [ELEMENT.seek, ELEMENT.seekPosition])) {

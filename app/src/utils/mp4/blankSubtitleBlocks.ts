@@ -1,12 +1,4 @@
-import {
-  descendants,
-  type Element,
-  ELEMENT,
-  elementsIn,
-  firstElementIn,
-  readBlock,
-  readNumber,
-} from '@shiftreel/core';
+import { descendants, type Element, ELEMENT, firstElementIn, readBlock, readNumber } from '@shiftreel/core';
 
 import type { OpenFile } from '../device/Files';
 import { blankSpan } from './blankSpan';
@@ -14,8 +6,12 @@ import { blankSpan } from './blankSpan';
 const SUBTITLE_TRACK_TYPE = 0x11;
 
 /** Zeroes the subtitles of a Matroska file, because converters copy a drone's GPS subtitles into it. */
-export async function blankSubtitleBlocks(file: OpenFile, segment: Element): Promise<void> {
-  const trackNumbers = await findSubtitleTrackNumbers(file, segment);
+export async function blankSubtitleBlocks(
+  file: OpenFile,
+  segment: Element,
+  headerElements: Element[],
+): Promise<void> {
+  const trackNumbers = await findSubtitleTrackNumbers(file, headerElements);
   if (trackNumbers.length === 0) return;
 
   for await (const element of walkClusters(file, segment)) {
@@ -40,10 +36,9 @@ async function findChild(file: OpenFile, parent: Element, id: number): Promise<E
   return null;
 }
 
-async function findSubtitleTrackNumbers(file: OpenFile, segment: Element): Promise<number[]> {
+async function findSubtitleTrackNumbers(file: OpenFile, headerElements: Element[]): Promise<number[]> {
   const trackNumbers: number[] = [];
-  for await (const element of elementsIn(file, segment.body)) {
-    if (element.id === ELEMENT.cluster) break;
+  for (const element of headerElements) {
     if (element.id !== ELEMENT.tracks) continue;
     for await (const entry of descendants(file, element, [ELEMENT.trackEntry])) {
       if ((await readIntegerChild(file, entry, ELEMENT.trackType)) !== SUBTITLE_TRACK_TYPE) continue;

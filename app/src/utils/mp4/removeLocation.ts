@@ -7,6 +7,7 @@ import { blankLocationTags } from './blankLocationTags';
 import { blankLocationTracks } from './blankLocationTracks';
 import { blankSubtitleBlocks } from './blankSubtitleBlocks';
 import { blankVendorData } from './blankVendorData';
+import { readHeaderElements } from './readHeaderElements';
 import { readMovie } from './readMovie';
 
 /**
@@ -16,8 +17,9 @@ import { readMovie } from './readMovie';
 export async function removeLocation(file: OpenFile): Promise<void> {
   const segment = await findSegment(file);
   if (segment) {
-    await blankLocationTags(file, segment);
-    await blankSubtitleBlocks(file, segment);
+    const headerElements = await readHeaderElements(file, segment);
+    await blankLocationTags(file, segment, headerElements);
+    await blankSubtitleBlocks(file, segment, headerElements);
     return;
   }
 
